@@ -1,0 +1,17 @@
+import type { SlicedTask } from './slicedTask';
+
+const CHUNK_ITEM_COUNT = 2048;
+
+/**
+ * Calls `processChunk` on consecutive ranges that cover `[0, itemCount)`, yielding between them.
+ * The per-item loop stays in a plain function, which Hermes runs faster than a generator.
+ */
+export function* processInChunks(
+  itemCount: number,
+  processChunk: (startIndex: number, endIndex: number) => void,
+): SlicedTask<void> {
+  for (let startIndex = 0; startIndex < itemCount; startIndex += CHUNK_ITEM_COUNT) {
+    if (startIndex > 0) yield;
+    processChunk(startIndex, Math.min(startIndex + CHUNK_ITEM_COUNT, itemCount));
+  }
+}
