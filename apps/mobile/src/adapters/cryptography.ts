@@ -1,0 +1,10 @@
+import type { Cryptography } from '@lineproof/shared/adapters/Cryptography';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+
+export const cryptography: Cryptography = {
+  createUuid: () => randomUUID(),
+  async computeSha256(bytes) {
+    const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+    return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+};
