@@ -1,3 +1,4 @@
+import type { SlicedTask } from '../scheduling/slicedTask';
 import type { DiffLine } from '../types/diff';
 import type characterNames from '../i18n/locales/en/characters.json';
 
@@ -7,6 +8,11 @@ import type characterNames from '../i18n/locales/en/characters.json';
 export interface TextSpan {
   start: number;
   end: number;
+}
+
+export interface LineRange {
+  startIndex: number;
+  endIndex: number;
 }
 
 /** A maximal run of changed lines: deletions up to `insertStartIndex`, then insertions. */
@@ -22,6 +28,15 @@ export interface LineHighlight {
   /** The other version of this line. */
   partnerIndex: number | null;
   differsOnlyInComposition: boolean;
+}
+
+/** Computes highlights on demand. Its tasks can be interleaved or abandoned. */
+export interface Highlighter {
+  /** Always defined for an equal line. The result for a line is the same object on every call. */
+  getCachedHighlight(lineIndex: number): LineHighlight | undefined;
+  computeHighlight(lineIndex: number): SlicedTask<LineHighlight>;
+  /** Returns the `partnerIndex` of every line, with -1 for null. Pairs never cross. */
+  pairAllLines(): SlicedTask<Int32Array>;
 }
 
 export interface InvisibleCharacter {
