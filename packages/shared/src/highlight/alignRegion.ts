@@ -1,81 +1,89 @@
 import { createLineProfile, type LineProfile } from './createLineProfile';
 import { createWorkMeter } from './createWorkMeter';
-import { findReflowedLines } from './findReflowedLines';
-import { pairLines } from './pairLines';
-import type { LineMove } from './types';
+import { findMovedBreaks } from './findMovedBreaks';
+import { findReflowedParagraphs } from './findReflowedParagraphs';
+import { pairProfiles, type ProfilePair } from './pairProfiles';
+import { createFullRegion, hasBothSides, listRegionsBetweenPairs } from './regions';
 import type { Region } from '../diff/types';
 import type { SlicedTask } from '../scheduling/slicedTask';
-import type { DiffLine } from '../types/diff';
 
 export interface Alignment {
   /** Holds each pair in both directions. */
-  partnersByLineIndex: Map<number, number>;
-  /** The parts whose words are compared across line breaks. */
+  partnersByPosition: Map<number, number>;
+  /** The paragraphs whose words are compared across line breaks. */
   reflowedRegions: Region[];
 }
 
-/** A weaker pair beside reflowed lines is compared together with them. */
+/** A weaker pair within wrapped text is compared as part of its paragraph. */
 const MIN_ANCHOR_SIMILARITY = 0.7;
 
-/** Pairs the lines of `region`, which holds line indexes, and finds its reflowed parts. */
+/** Pairs the lines of `region` and finds its reflowed paragraphs. */
 export function* alignRegion(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   region: Region,
-  movesByLineIndex: ReadonlyMap<number, LineMove>,
+  isPairable: (position: number) => boolean,
 ): SlicedTask<Alignment> {
-  const { sourceStart, sourceEnd, revisedStart, revisedEnd } = region;
-  const alignment: Alignment = { partnersByLineIndex: new Map(), reflowedRegions: [] };
-  if (sourceStart === sourceEnd || revisedStart === revisedEnd) return alignment;
+  if (!hasBothSides(region)) return { partnersByPosition: new Map(), reflowedRegions: [] };
 
-  const source = yield* createProfiles(lines, sourceStart, sourceEnd);
-  const revised = yield* createProfiles(lines, revisedStart, revisedEnd);
-  const pairs = yield* pairLines(
-    source.map((profile, index) => (movesByLineIndex.has(sourceStart + index) ? null : profile)),
-    revised.map((profile, index) => (movesByLineIndex.has(revisedStart + index) ? null : profile)),
+  // The indexes below are relative to the start of each side of the region.
+  const { sourceStart, revisedStart } = region;
+  const sourceProfiles = yield* createProfiles(texts.slice(sourceStart, region.sourceEnd));
+  const revisedProfiles = yield* createProfiles(texts.slice(revisedStart, region.revisedEnd));
+  let pairs = yield* pairProfiles(
+    sourceProfiles.map((profile, index) => (isPairable(sourceStart + index) ? profile : null)),
+    revisedProfiles.map((profile, index) => (isPairable(revisedStart + index) ? profile : null)),
   );
-  for (const { sourceIndex, revisedIndex } of pairs) {
-    alignment.partnersByLineIndex.set(sourceStart + sourceIndex, revisedStart + revisedIndex);
-    alignment.partnersByLineIndex.set(revisedStart + revisedIndex, sourceStart + sourceIndex);
-  }
 
-  // An anchor is a close pair whose line breaks stayed in position. Reflow cannot cross one.
-  const { sourceChanged, revisedChanged } = yield* findReflowedLines(source, revised);
+  // An anchor is a close pair whose line breaks did not move. Reflow cannot cross one.
+  const [source, revised] = yield* findMovedBreaks(sourceProfiles, revisedProfiles);
   const anchors = pairs.filter(
     ({ sourceIndex, revisedIndex, similarity }) =>
       similarity >= MIN_ANCHOR_SIMILARITY &&
-      !sourceChanged[sourceIndex] &&
-      !revisedChanged[revisedIndex],
+      !source.isReflowed[sourceIndex] &&
+      !revised.isReflowed[revisedIndex],
   );
-  for (let index = 0; index <= anchors.length; index++) {
-    const firstSourceIndex = index === 0 ? 0 : anchors[index - 1].sourceIndex + 1;
-    const firstRevisedIndex = index === 0 ? 0 : anchors[index - 1].revisedIndex + 1;
-    const endSourceIndex = anchors[index]?.sourceIndex ?? source.length;
-    const endRevisedIndex = anchors[index]?.revisedIndex ?? revised.length;
-    if (
-      sourceChanged.subarray(firstSourceIndex, endSourceIndex).includes(1) &&
-      revisedChanged.subarray(firstRevisedIndex, endRevisedIndex).includes(1)
-    ) {
-      alignment.reflowedRegions.push({
-        sourceStart: sourceStart + firstSourceIndex,
-        sourceEnd: sourceStart + endSourceIndex,
-        revisedStart: revisedStart + firstRevisedIndex,
-        revisedEnd: revisedStart + endRevisedIndex,
-      });
-    }
+  const fullRegion = createFullRegion(sourceProfiles.length, revisedProfiles.length);
+  const reflowedRegions: Region[] = [];
+  for (const gap of listRegionsBetweenPairs(fullRegion, anchors).filter(hasBothSides)) {
+    const paragraphs = yield* findReflowedParagraphs(source, revised, gap);
+    if (paragraphs === null) continue;
+    reflowedRegions.push(...paragraphs);
+    pairs = pairs.filter(
+      (pair) => !containsPair(gap, pair) || paragraphs.some((range) => containsPair(range, pair)),
+    );
   }
-  return alignment;
+
+  const partnersByPosition = new Map<number, number>();
+  for (const { sourceIndex, revisedIndex } of pairs) {
+    partnersByPosition.set(sourceStart + sourceIndex, revisedStart + revisedIndex);
+    partnersByPosition.set(revisedStart + revisedIndex, sourceStart + sourceIndex);
+  }
+  return {
+    partnersByPosition,
+    reflowedRegions: reflowedRegions.map((paragraph) => ({
+      sourceStart: sourceStart + paragraph.sourceStart,
+      sourceEnd: sourceStart + paragraph.sourceEnd,
+      revisedStart: revisedStart + paragraph.revisedStart,
+      revisedEnd: revisedStart + paragraph.revisedEnd,
+    })),
+  };
 }
 
-function* createProfiles(
-  lines: readonly DiffLine[],
-  startIndex: number,
-  endIndex: number,
-): SlicedTask<LineProfile[]> {
+function* createProfiles(texts: readonly string[]): SlicedTask<LineProfile[]> {
   const profiles: LineProfile[] = [];
   const recordWork = createWorkMeter();
-  for (let index = startIndex; index < endIndex; index++) {
-    profiles.push(yield* createLineProfile(lines[index].text));
-    if (recordWork(lines[index].text)) yield;
+  for (const text of texts) {
+    profiles.push(yield* createLineProfile(text));
+    if (recordWork(text)) yield;
   }
   return profiles;
+}
+
+function containsPair(region: Region, { sourceIndex, revisedIndex }: ProfilePair): boolean {
+  return (
+    sourceIndex >= region.sourceStart &&
+    sourceIndex < region.sourceEnd &&
+    revisedIndex >= region.revisedStart &&
+    revisedIndex < region.revisedEnd
+  );
 }

@@ -68,7 +68,7 @@ function addCollapsibleRun(
   }
 }
 
-/** Partners share a row. The unpaired lines between two pairs share rows by index. */
+/** Partners in one block share a row. The unpaired lines between two pairs share rows by index. */
 function addAlignedBlock(
   table: RowTable,
   block: ChangeBlock,
@@ -79,7 +79,8 @@ function addAlignedBlock(
   for (let index = sourceStart; partnerIndexes && index < block.insertStartIndex; index++) {
     const partnerIndex = partnerIndexes[index];
     const isAligned = index - sourceStart === partnerIndex - revisedStart;
-    if (partnerIndex === -1 || isAligned) continue;
+    const isInBlock = partnerIndex >= block.insertStartIndex && partnerIndex < block.endIndex;
+    if (!isInBlock || isAligned) continue;
     table.addPairs(sourceStart, index, revisedStart, partnerIndex);
     sourceStart = index;
     revisedStart = partnerIndex;

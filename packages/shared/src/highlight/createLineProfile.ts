@@ -2,14 +2,19 @@ import { tokenizeLine, type Token } from './tokenizeLine';
 import type { SlicedTask } from '../scheduling/slicedTask';
 import { foldSearchText } from '../text/foldSearchText';
 
-/** What identifies a line across small edits. Case, spacing and optional marks are removed. */
-export interface LineProfile {
-  words: Token[];
+/** What identifies a text across small edits. Case, spacing and optional marks are removed. */
+export interface TextProfile {
   /** The distinct tokens with their weights. */
   features: Map<string, number>;
   featureWeight: number;
-  /** The line without whitespace. */
+  /** The text without whitespace. */
   compactText: string;
+}
+
+export interface LineProfile extends TextProfile {
+  /** The original line. */
+  text: string;
+  words: Token[];
 }
 
 // Hebrew and Arabic vowel marks, which proofreading adds and removes, and zero-width characters.
@@ -27,6 +32,7 @@ export function* createLineProfile(text: string): SlicedTask<LineProfile> {
     : text.toLowerCase();
   const tokens = yield* tokenizeLine(foldedText);
   const profile: LineProfile = {
+    text,
     words: [],
     features: new Map(),
     featureWeight: 0,

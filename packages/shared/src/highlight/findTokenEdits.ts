@@ -1,3 +1,5 @@
+import { createFullRegion } from './regions';
+import { slideTokenEdits } from './slideTokenEdits';
 import { sumWeights, type Token } from './tokenizeLine';
 import { createLineKey } from '../diff/createLineKey';
 import { findChangedItems } from '../diff/findChangedItems';
@@ -28,19 +30,17 @@ export function* findTokenEdits(
   const sourceKeys = yield* createTokenKeys(source, options);
   const revisedKeys = yield* createTokenKeys(revised, options);
   const changedItems = yield* findChangedItems(sourceKeys, revisedKeys, MAX_TOKEN_EDIT_DISTANCE);
-  const fullRegion = {
-    sourceStart: 0,
-    sourceEnd: source.length,
-    revisedStart: 0,
-    revisedEnd: revised.length,
-  };
+  const fullRegion = createFullRegion(source.length, revised.length);
   const minimalEdits = changedItems
     ? collectEdits(changedItems)
     : [trimCommonEnds(sourceKeys, revisedKeys, fullRegion)];
   yield;
   const joinedEdits = joinSlidingEdits(minimalEdits, sourceKeys, revisedKeys);
+  yield;
   const edits = absorbCoincidences(joinedEdits, source, revised);
-  return isRewrite(edits, source, revised) ? null : edits;
+  yield;
+  if (isRewrite(edits, source, revised)) return null;
+  return slideTokenEdits(edits, source, revised);
 }
 
 function* createTokenKeys(

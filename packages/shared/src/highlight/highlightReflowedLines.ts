@@ -4,47 +4,47 @@ import { tokenizeLine, type Token } from './tokenizeLine';
 import type { TextSpan } from './types';
 import type { Region } from '../diff/types';
 import type { SlicedTask } from '../scheduling/slicedTask';
-import type { ComparisonOptions, DiffLine } from '../types/diff';
+import type { ComparisonOptions } from '../types/diff';
 
 /** The tokens of consecutive lines, and the line of each. */
 interface TokenSequence {
   tokens: Token[];
-  lineIndexes: number[];
+  positions: number[];
 }
 
 /**
  * Compares the words of the lines in `region`, regardless of line breaks and spacing. Returns the
- * spans by line index; a line whose words only changed position has none.
+ * spans by position; a line whose words only changed position has none.
  */
 export function* highlightReflowedLines(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   region: Region,
   options: ComparisonOptions,
 ): SlicedTask<Map<number, TextSpan[]>> {
-  const source = yield* tokenizeLines(lines, region.sourceStart, region.sourceEnd);
-  const revised = yield* tokenizeLines(lines, region.revisedStart, region.revisedEnd);
+  const source = yield* tokenizeLines(texts, region.sourceStart, region.sourceEnd);
+  const revised = yield* tokenizeLines(texts, region.revisedStart, region.revisedEnd);
   const edits = yield* findTokenEdits(source.tokens, revised.tokens, options);
-  const spansByLineIndex = new Map<number, TextSpan[]>();
+  const spansByPosition = new Map<number, TextSpan[]>();
   yield;
   for (const edit of edits ?? []) {
-    appendSpans(spansByLineIndex, source, edit.sourceStart, edit.sourceEnd);
-    appendSpans(spansByLineIndex, revised, edit.revisedStart, edit.revisedEnd);
+    appendSpans(spansByPosition, source, edit.sourceStart, edit.sourceEnd);
+    appendSpans(spansByPosition, revised, edit.revisedStart, edit.revisedEnd);
   }
-  return spansByLineIndex;
+  return spansByPosition;
 }
 
 function* tokenizeLines(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   startIndex: number,
   endIndex: number,
 ): SlicedTask<TokenSequence> {
-  const sequence: TokenSequence = { tokens: [], lineIndexes: [] };
+  const sequence: TokenSequence = { tokens: [], positions: [] };
   const recordWork = createWorkMeter();
-  for (let lineIndex = startIndex; lineIndex < endIndex; lineIndex++) {
-    const { text } = lines[lineIndex];
+  for (let position = startIndex; position < endIndex; position++) {
+    const text = texts[position];
     for (const token of yield* tokenizeLine(text)) {
       sequence.tokens.push(token);
-      sequence.lineIndexes.push(lineIndex);
+      sequence.positions.push(position);
     }
     if (recordWork(text)) yield;
   }
@@ -53,18 +53,18 @@ function* tokenizeLines(
 
 /** Appends one span to each line that holds tokens from `startIndex` to `endIndex`. */
 function appendSpans(
-  spansByLineIndex: Map<number, TextSpan[]>,
-  { tokens, lineIndexes }: TokenSequence,
+  spansByPosition: Map<number, TextSpan[]>,
+  { tokens, positions }: TokenSequence,
   startIndex: number,
   endIndex: number,
 ): void {
   let index = startIndex;
   while (index < endIndex) {
-    const lineIndex = lineIndexes[index];
+    const position = positions[index];
     const { start } = tokens[index];
-    while (index < endIndex && lineIndexes[index] === lineIndex) index++;
-    const spans = spansByLineIndex.get(lineIndex) ?? [];
+    while (index < endIndex && positions[index] === position) index++;
+    const spans = spansByPosition.get(position) ?? [];
     spans.push({ start, end: tokens[index - 1].end });
-    spansByLineIndex.set(lineIndex, spans);
+    spansByPosition.set(position, spans);
   }
 }

@@ -1,10 +1,9 @@
 import type { LineRange } from './types';
 import type { Region } from '../diff/types';
 import type { SlicedTask } from '../scheduling/slicedTask';
-import type { DiffLine } from '../types/diff';
 
 // The bounds of a region that is aligned as a whole.
-const MAX_PAIR_COUNT = 3_600;
+const MAX_PAIR_COUNT = 10_000;
 const MAX_LINE_COUNT = 400;
 const MAX_CHARACTER_COUNT = 40_000;
 
@@ -15,22 +14,22 @@ const CHARACTERS_PER_YIELD = 50_000;
 
 /**
  * Splits a region that is too large to align into two that can be aligned independently, or returns
- * null. Applied recursively, it reaches one line's region without analysing the rest of its block.
+ * null. Applied recursively, it reaches one line's region without analysing the rest of its section.
  */
 export function* splitRegion(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   region: Region,
 ): SlicedTask<[Region, Region] | null> {
   const source = { startIndex: region.sourceStart, endIndex: region.sourceEnd };
   const revised = { startIndex: region.revisedStart, endIndex: region.revisedEnd };
-  if (isWithinBounds(lines, source, revised)) return null;
+  if (isWithinBounds(texts, source, revised)) return null;
 
   let sourceCut: number;
   let revisedCut: number;
   if (countLines(source) <= countLines(revised)) {
-    [sourceCut, revisedCut] = yield* findCut(lines, source, revised);
+    [sourceCut, revisedCut] = yield* findCut(texts, source, revised);
   } else {
-    [revisedCut, sourceCut] = yield* findCut(lines, revised, source);
+    [revisedCut, sourceCut] = yield* findCut(texts, revised, source);
   }
   return [
     { ...region, sourceEnd: sourceCut, revisedEnd: revisedCut },
@@ -38,17 +37,13 @@ export function* splitRegion(
   ];
 }
 
-function isWithinBounds(
-  lines: readonly DiffLine[],
-  source: LineRange,
-  revised: LineRange,
-): boolean {
+function isWithinBounds(texts: readonly string[], source: LineRange, revised: LineRange): boolean {
   const pairCount = countLines(source) * countLines(revised);
   if (pairCount <= 1) return true;
   return (
     pairCount <= MAX_PAIR_COUNT &&
     countLines(source) + countLines(revised) <= MAX_LINE_COUNT &&
-    sumLengths(lines, source) + sumLengths(lines, revised) <= MAX_CHARACTER_COUNT
+    sumLengths(texts, source) + sumLengths(texts, revised) <= MAX_CHARACTER_COUNT
   );
 }
 
@@ -57,7 +52,7 @@ function isWithinBounds(
  * share text which no other line of either range has, and otherwise in the middle of both.
  */
 function* findCut(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   shorter: LineRange,
   longer: LineRange,
 ): SlicedTask<[number, number]> {
@@ -65,10 +60,10 @@ function* findCut(
   const longerMiddle = (longer.startIndex + longer.endIndex) >>> 1;
   const probeEndIndex = Math.min(shorter.endIndex, shorterMiddle + PROBE_LINE_COUNT);
   let match: [number, number] | undefined;
-  for (const { lineIndex, probe } of listProbes(lines, shorterMiddle, probeEndIndex)) {
-    const longerIndex = yield* findOnlyLine(lines, longer, probe);
-    if (longerIndex !== null && (yield* findOnlyLine(lines, shorter, probe)) !== null) {
-      match = [lineIndex, longerIndex];
+  for (const { position, probe } of listProbes(texts, shorterMiddle, probeEndIndex)) {
+    const longerIndex = yield* findOnlyLine(texts, longer, probe);
+    if (longerIndex !== null && (yield* findOnlyLine(texts, shorter, probe)) !== null) {
+      match = [position, longerIndex];
       break;
     }
   }
@@ -80,11 +75,11 @@ function* findCut(
 
 /** Line starts come first, because a cut there is also correct for reflowed paragraphs. */
 function listProbes(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   startIndex: number,
   endIndex: number,
-): { lineIndex: number; probe: string }[] {
-  const texts = lines.slice(startIndex, endIndex).map((line) => line.text.trim());
+): { position: number; probe: string }[] {
+  const trimmedTexts = texts.slice(startIndex, endIndex).map((text) => text.trim());
   const extractors = [
     (text: string) => text.slice(0, PROBE_LENGTH),
     (text: string) => text.slice(-PROBE_LENGTH),
@@ -93,21 +88,24 @@ function listProbes(
   ];
   return extractors
     .flatMap((extractProbe) =>
-      texts.map((text, offset) => ({ lineIndex: startIndex + offset, probe: extractProbe(text) })),
+      trimmedTexts.map((text, offset) => ({
+        position: startIndex + offset,
+        probe: extractProbe(text),
+      })),
     )
     .filter(({ probe }) => probe !== '');
 }
 
 /** Returns the index of the line that contains `probe`, or null unless exactly one does. */
 function* findOnlyLine(
-  lines: readonly DiffLine[],
+  texts: readonly string[],
   range: LineRange,
   probe: string,
 ): SlicedTask<number | null> {
   let foundIndex: number | null = null;
   let characterCount = 0;
   for (let index = range.startIndex; index < range.endIndex; index++) {
-    const { text } = lines[index];
+    const text = texts[index];
     if (text.includes(probe)) {
       if (foundIndex !== null) return null;
       foundIndex = index;
@@ -126,10 +124,10 @@ function countLines(range: LineRange): number {
   return range.endIndex - range.startIndex;
 }
 
-function sumLengths(lines: readonly DiffLine[], range: LineRange): number {
+function sumLengths(texts: readonly string[], range: LineRange): number {
   let length = 0;
   for (let index = range.startIndex; index < range.endIndex; index++) {
-    length += lines[index].text.length;
+    length += texts[index].length;
   }
   return length;
 }

@@ -25,7 +25,7 @@ export interface ChangeBlock {
 export interface LineHighlight {
   /** Sorted and disjoint. Empty for a line that is unrelated to the other side. */
   spans: TextSpan[];
-  /** The other version of this line. */
+  /** The other version of this line. It can be in a block that only blank lines separate. */
   partnerIndex: number | null;
   differsOnlyInComposition: boolean;
 }

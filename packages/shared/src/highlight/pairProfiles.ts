@@ -1,42 +1,78 @@
-import type { LineProfile } from './createLineProfile';
+import type { TextProfile } from './createLineProfile';
+import { createFullRegion, listRegionsBetweenPairs } from './regions';
 import type { SlicedTask } from '../scheduling/slicedTask';
 
 /** Indexes into the profile arrays. */
-export interface LinePair {
+export interface ProfilePair {
   sourceIndex: number;
   revisedIndex: number;
   similarity: number;
 }
 
 const MIN_SIMILARITY = 0.42;
-/** When one line replaces one line, their position is evidence too. */
-const MIN_SOLE_PAIR_SIMILARITY = 0.25;
+/** When n lines replace n lines, their order is evidence too. */
+const MIN_POSITIONAL_SIMILARITY = 0.25;
 /** Just enough to pair, so that blank lines do not displace pairs with content. */
 const BLANK_SIMILARITY = 0.43;
 const STEPS_PER_YIELD = 5_000;
 
 /**
  * Returns the non-crossing pairs with the highest total score, in order. A null profile excludes
- * its line. Takes O(n × m) time and space for n source and m revised lines.
+ * its index. Takes O(n × m) time and space for n source and m revised profiles.
  */
-export function* pairLines(
-  source: readonly (LineProfile | null)[],
-  revised: readonly (LineProfile | null)[],
-): SlicedTask<LinePair[]> {
+export function* pairProfiles(
+  source: readonly (TextProfile | null)[],
+  revised: readonly (TextProfile | null)[],
+): SlicedTask<ProfilePair[]> {
   const similarities = yield* computeSimilarities(source, revised);
   yield;
-  const isSolePair = source.length === 1 && revised.length === 1;
-  const minSimilarity = isSolePair ? MIN_SOLE_PAIR_SIMILARITY : MIN_SIMILARITY;
+  const closePairs = findBestPairs(similarities, source.length, revised.length);
 
+  const pairs: ProfilePair[] = [];
+  const gaps = listRegionsBetweenPairs(createFullRegion(source.length, revised.length), closePairs);
+  gaps.forEach((gap, gapIndex) => {
+    const sourceIndexes = listNonBlankIndexes(source, gap.sourceStart, gap.sourceEnd);
+    const revisedIndexes = listNonBlankIndexes(revised, gap.revisedStart, gap.revisedEnd);
+    if (sourceIndexes.length === revisedIndexes.length) {
+      sourceIndexes.forEach((sourceIndex, offset) => {
+        const revisedIndex = revisedIndexes[offset];
+        const similarity = similarities[sourceIndex * revised.length + revisedIndex];
+        if (similarity >= MIN_POSITIONAL_SIMILARITY) {
+          pairs.push({ sourceIndex, revisedIndex, similarity });
+        }
+      });
+    }
+    if (gapIndex < closePairs.length) pairs.push(closePairs[gapIndex]);
+  });
+  return pairs;
+}
+
+function listNonBlankIndexes(
+  profiles: readonly (TextProfile | null)[],
+  startIndex: number,
+  endIndex: number,
+): number[] {
+  const indexes: number[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (profiles[index]?.compactText) indexes.push(index);
+  }
+  return indexes;
+}
+
+function findBestPairs(
+  similarities: Float64Array,
+  sourceCount: number,
+  revisedCount: number,
+): ProfilePair[] {
   // scores[i * width + j] is the best total for source[i..] and revised[j..].
-  const width = revised.length + 1;
-  const scores = new Float64Array((source.length + 1) * width);
-  for (let i = source.length - 1; i >= 0; i--) {
-    for (let j = revised.length - 1; j >= 0; j--) {
+  const width = revisedCount + 1;
+  const scores = new Float64Array((sourceCount + 1) * width);
+  for (let i = sourceCount - 1; i >= 0; i--) {
+    for (let j = revisedCount - 1; j >= 0; j--) {
       const cell = i * width + j;
-      const similarity = similarities[i * revised.length + j];
+      const similarity = similarities[i * revisedCount + j];
       // Squaring prefers one close pair to two marginal ones.
-      const pairScore = similarity < minSimilarity ? 0 : similarity * similarity;
+      const pairScore = similarity < MIN_SIMILARITY ? 0 : similarity * similarity;
       scores[cell] = Math.max(
         pairScore + scores[cell + width + 1],
         scores[cell + width],
@@ -45,12 +81,12 @@ export function* pairLines(
     }
   }
 
-  const pairs: LinePair[] = [];
-  for (let i = 0, j = 0; i < source.length && j < revised.length;) {
+  const pairs: ProfilePair[] = [];
+  for (let i = 0, j = 0; i < sourceCount && j < revisedCount;) {
     const cell = i * width + j;
-    const similarity = similarities[i * revised.length + j];
+    const similarity = similarities[i * revisedCount + j];
     const pairedScore = similarity * similarity + scores[cell + width + 1];
-    if (similarity >= minSimilarity && scores[cell] === pairedScore) {
+    if (similarity >= MIN_SIMILARITY && scores[cell] === pairedScore) {
       pairs.push({ sourceIndex: i++, revisedIndex: j++, similarity });
     } else if (scores[cell] === scores[cell + width]) i++;
     else j++;
@@ -58,10 +94,10 @@ export function* pairLines(
   return pairs;
 }
 
-/** Returns the cosine similarity of each pair of feature sets, with one row per source line. */
+/** Returns the cosine similarity of each pair of feature sets, with one row per source profile. */
 function* computeSimilarities(
-  source: readonly (LineProfile | null)[],
-  revised: readonly (LineProfile | null)[],
+  source: readonly (TextProfile | null)[],
+  revised: readonly (TextProfile | null)[],
 ): SlicedTask<Float64Array> {
   const similarities = new Float64Array(source.length * revised.length);
   const revisedIndexesByFeature = yield* indexFeatures(revised);
@@ -95,7 +131,7 @@ function* computeSimilarities(
 }
 
 function* indexFeatures(
-  profiles: readonly (LineProfile | null)[],
+  profiles: readonly (TextProfile | null)[],
 ): SlicedTask<Map<string, number[]>> {
   const indexesByFeature = new Map<string, number[]>();
   for (let index = 0; index < profiles.length; index++) {
