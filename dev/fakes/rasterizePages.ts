@@ -36,7 +36,7 @@ async function layOutColumns(
     document.body.append(frame);
   });
   const { body, documentElement } = frame.contentDocument!;
-  body.style.cssText = `margin: 0; width: ${width}px; height: ${height}px;
+  body.style.cssText = `margin: 0; padding: 0; width: ${width}px; height: ${height}px;
     column-width: ${width}px; column-gap: 0; column-fill: auto`;
   const pageCount = Math.round(body.scrollWidth / width);
   const markup = new XMLSerializer().serializeToString(documentElement);
