@@ -36,7 +36,7 @@ const buildSelectWindowsSql = (table: TextTable): string => `
   SELECT record_id AS recordId, side,
     ${addPrefixSql('substr(CAST(text AS BLOB), start_offset + 1, end_offset - start_offset)')} AS text
   FROM windows CROSS JOIN ${table} ON ${table}.rowid = text_row_id
-  WHERE end_offset > start_offset`;
+  WHERE octet_length(${table}.text) > 0`;
 
 /** Returns the excerpts by record ID. Reads a few kilobytes of each text, whatever its size. */
 export async function readExcerpts(

@@ -2,6 +2,9 @@ import { runTransaction } from './runTransaction';
 import type { SqlConnection } from '../adapters/SqlConnection';
 import { LineproofError } from '../errors/LineproofError';
 
+// These must precede the first table. The schema's `padding` columns assume this page size.
+const SET_FILE_PRAGMAS = 'PRAGMA page_size = 4096; PRAGMA auto_vacuum = FULL;';
+
 /**
  * Runs the pending `migrations` in one transaction. Writes nothing to a database that is newer
  * than `migrations` or that this app did not create.
@@ -13,8 +16,7 @@ export async function upgradeDatabaseSchema(
   const version = await readSupportedVersion(connection, migrations.length);
   if (version === migrations.length) return;
 
-  // Returns the pages of deleted records to the file system. It must precede the first table.
-  if (version === 0) await connection.execute('PRAGMA auto_vacuum = FULL');
+  if (version === 0) await connection.execute(SET_FILE_PRAGMAS);
   await runTransaction(connection, async () => {
     for (const migration of migrations.slice(version)) await connection.execute(migration);
     await connection.execute(`PRAGMA user_version = ${migrations.length}`);
