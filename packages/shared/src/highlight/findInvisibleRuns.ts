@@ -1,4 +1,5 @@
 import { describeInvisibleCharacter } from './describeInvisibleCharacter';
+import { getLastItem } from './getLastItem';
 import { findClusterStart, type ClusterMask } from './graphemes';
 import type { InvisibleCharacter, TextSpan } from './types';
 
@@ -31,7 +32,7 @@ export function findInvisibleRuns(text: string, mask: ClusterMask, span: TextSpa
     if (!character) continue;
     if (clusterStart < start && isEmojiPart(text, clusterStart, character)) continue;
 
-    const previousRun = runs.at(-1);
+    const previousRun = getLastItem(runs);
     if (previousRun?.end === start && previousRun.character === character) {
       previousRun.end = end;
       previousRun.count++;

@@ -1,3 +1,4 @@
+import { getLastItem } from './getLastItem';
 import { createFullRegion } from './regions';
 import { slideTokenEdits } from './slideTokenEdits';
 import { sumWeights, type Token } from './tokenizeLine';
@@ -84,7 +85,7 @@ function joinSlidingEdits(
 ): Region[] {
   const joinedEdits: Region[] = [];
   for (const edit of edits) {
-    const previousEdit = joinedEdits.at(-1);
+    const previousEdit = getLastItem(joinedEdits);
     if (previousEdit) {
       const union = uniteEdits(previousEdit, edit);
       const trimmedUnion = trimCommonEnds(sourceKeys, revisedKeys, union);
@@ -109,7 +110,7 @@ function absorbCoincidences(
   for (let edit of edits) {
     let sourceWeight = sumWeights(source, edit.sourceStart, edit.sourceEnd);
     let revisedWeight = sumWeights(revised, edit.revisedStart, edit.revisedEnd);
-    for (let previous = stack.at(-1); previous; previous = stack.at(-1)) {
+    for (let previous = getLastItem(stack); previous; previous = getLastItem(stack)) {
       const commonWeight = sumWeights(source, previous.edit.sourceEnd, edit.sourceStart);
       const weightBefore = Math.max(previous.sourceWeight, previous.revisedWeight);
       const weightAfter = Math.max(sourceWeight, revisedWeight);

@@ -84,7 +84,7 @@ function listProbes(
     (text: string) => text.slice(0, PROBE_LENGTH),
     (text: string) => text.slice(-PROBE_LENGTH),
     (text: string) => text.slice(0, 200).match(PROBE_WORD_PATTERN)?.[0] ?? '',
-    (text: string) => text.slice(-200).match(PROBE_WORD_PATTERN)?.at(-1) ?? '',
+    (text: string) => text.slice(-200).match(PROBE_WORD_PATTERN)?.pop() ?? '',
   ];
   return extractors
     .flatMap((extractProbe) =>

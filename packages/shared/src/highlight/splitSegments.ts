@@ -1,3 +1,4 @@
+import { getLastItem } from './getLastItem';
 import { createClusterMask, findClusterEnd, findClusterStart } from './graphemes';
 import type { LineSegment } from './types';
 
@@ -17,13 +18,13 @@ export function splitSegments(segments: readonly LineSegment[]): LineSegment[][]
     for (; cut !== undefined && cut < offset + text.length; cut = cuts[blocks.length - 1]) {
       if (cut > offset) {
         // The label follows the last part of its segment.
-        blocks.at(-1)!.push({ ...segment, text: text.slice(0, cut - offset), label: null });
+        getLastItem(blocks)!.push({ ...segment, text: text.slice(0, cut - offset), label: null });
       }
       blocks.push([]);
       text = text.slice(cut - offset);
       offset = cut;
     }
-    blocks.at(-1)!.push({ ...segment, text });
+    getLastItem(blocks)!.push({ ...segment, text });
     offset += text.length;
   }
   return blocks;
