@@ -22,7 +22,6 @@ const TEXT_COLOR = '#111827';
 const MUTED_COLOR = '#5B6472';
 const BORDER_COLOR = '#CBD0D8';
 const RULE_COLOR = '#E5E7EB';
-const SURFACE_COLOR = '#F3F5F8';
 
 /**
  * The fonts are system fonts, because printing does not wait for a font to load. No size is below
@@ -58,7 +57,7 @@ h1 { margin: 6px 0 12px; padding-bottom: 12px; border-bottom: 2px solid ${TEXT_C
 .text { min-height: 16px; margin-left: ${gutterLength}ch; padding: 0 1ch; border-left: 2px solid ${RULE_COLOR}; white-space: break-spaces; tab-size: 4; }
 ins, del { text-decoration: none; }
 .label { margin: 0 1px; padding: 0 2px; border: 1px solid; border-radius: 2px; background: #FFFFFF; font-size: 8px; white-space: nowrap; }
-.omitted { margin: 3px 0; background: ${SURFACE_COLOR}; color: ${MUTED_COLOR}; font-size: 9px; text-align: center; break-inside: avoid; }
+.omitted { padding: 3px 0; color: ${MUTED_COLOR}; font-size: 9px; text-align: center; break-inside: avoid; }
 footer { margin-top: 6px; padding-top: 4px; border-top: 1px solid ${BORDER_COLOR}; color: ${MUTED_COLOR}; font-size: 9px; text-align: center; break-before: avoid; }
 ${buildChangeStyles('.insert', 'ins', 'solid', CHANGE_COLORS[palette].insert)}
 ${buildChangeStyles('.delete', 'del', 'dotted', CHANGE_COLORS[palette].delete)}

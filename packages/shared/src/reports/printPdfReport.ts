@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { PdfPrinter } from '../adapters/PdfPrinter';
-import { createPdfMerger } from './createPdfMerger';
 import type { StepRunner } from './createStepRunner';
 import { PAGE_LAYOUT } from './pageLayout';
+import { appendPages, drawFooters, parsePdf, serializePdf, type PdfDocument } from './pdfDocument';
 import { renderHtmlReportBatches } from './renderHtmlReport';
 import type { HtmlReportOptions, ReportContent } from './types';
 
@@ -19,15 +19,26 @@ export async function printPdfReport(
 ): Promise<Uint8Array> {
   const { runTask, runOperation } = stepRunner;
   const batches = await runTask(renderHtmlReportBatches(content, options, t), END_FRACTIONS.render);
-  const merger = await runOperation(() => createPdfMerger(content.snapshot), END_FRACTIONS.render);
 
-  const batchFraction = (END_FRACTIONS.print - END_FRACTIONS.render) / batches.length;
-  for (const [batchIndex, html] of batches.entries()) {
-    const endFraction = END_FRACTIONS.render + (batchIndex + 1) * batchFraction;
-    const bytes = await runOperation(() => pdfPrinter.printHtml(html, PAGE_LAYOUT), endFraction);
-    await runOperation(() => merger.appendPages(bytes), endFraction);
+  function getEndFraction(batchIndex: number): number {
+    const { render, print } = END_FRACTIONS;
+    return render + ((print - render) * (batchIndex + 1)) / batches.length;
   }
 
-  await runTask(merger.drawFooters(), END_FRACTIONS.footers);
-  return runOperation(() => merger.serialize(), END_FRACTIONS.serialize);
+  async function printBatch(batchIndex: number): Promise<PdfDocument> {
+    const endFraction = getEndFraction(batchIndex);
+    const html = batches[batchIndex];
+    const bytes = await runOperation(() => pdfPrinter.printHtml(html, PAGE_LAYOUT), endFraction);
+    return runOperation(() => parsePdf(bytes), endFraction);
+  }
+
+  const document = await printBatch(0);
+  for (let batchIndex = 1; batchIndex < batches.length; batchIndex++) {
+    const batchDocument = await printBatch(batchIndex);
+    await runOperation(() => appendPages(document, batchDocument), getEndFraction(batchIndex));
+  }
+
+  const { contentHash, title } = content.snapshot;
+  await runTask(drawFooters(document, contentHash), END_FRACTIONS.footers);
+  return runOperation(() => serializePdf(document, title), END_FRACTIONS.serialize);
 }
