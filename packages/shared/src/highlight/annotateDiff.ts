@@ -17,6 +17,7 @@ export function* annotateDiff(
   const blocks = findChangeBlocks(lines);
   yield;
   const movesByLineIndex = yield* findMovedLines(lines, blocks, input);
+  yield;
   const ignoredSourceTextsByLineIndex = yield* findIgnoredDifferences(input, lines);
   const source = yield* detectLineEnding(input.sourceText);
   const revised = yield* detectLineEnding(input.revisedText);

@@ -17,7 +17,7 @@ export interface Arrangement {
 }
 
 const MAX_SEPARATOR_LINE_COUNT = 3;
-const LINES_PER_YIELD = 4_000;
+const LINES_PER_YIELD = 1_000;
 
 /**
  * A section is a run of blocks that only blank lines separate; those lines appear on both of its
@@ -54,7 +54,7 @@ export function* arrangeSections(
       for (let index = startIndex; index < endIndex; index += LINES_PER_YIELD) {
         appendLines(index, Math.min(endIndex, index + LINES_PER_YIELD), skippedType);
         if (texts.length < yieldPosition) continue;
-        yieldPosition = texts.length + LINES_PER_YIELD / 4;
+        yieldPosition = texts.length + LINES_PER_YIELD;
         yield;
       }
       sideEnds.push(texts.length);

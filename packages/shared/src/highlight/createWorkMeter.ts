@@ -1,4 +1,4 @@
-const CHARACTERS_PER_YIELD = 4_000;
+const CHARACTERS_PER_YIELD = 2_000;
 /** The fixed cost of processing a text, expressed in characters. */
 const TEXT_OVERHEAD = 10;
 

@@ -6,6 +6,7 @@ export function findChangeBlocks(lines: readonly DiffLine[]): ChangeBlock[] {
   const lineCount = lines.length;
   let index = 0;
   while (index < lineCount) {
+    while (index < lineCount && lines[index].type === 'equal') index++;
     const startIndex = index;
     while (index < lineCount && lines[index].type === 'delete') index++;
     const insertStartIndex = index;

@@ -49,9 +49,8 @@ export function* findMovedLines(
       insertedIndex++
     ) {
       const occurrences = inserted[insertedIndex];
-      if (!occurrences) continue;
       if (recordWork(lines[insertedIndex].text)) yield;
-      if (measureWeight(lines, insertedIndex, 1) === 0) continue;
+      if (!occurrences || measureWeight(lines, insertedIndex, 1) === 0) continue;
 
       const run = findLongestRun(changedLines, occurrences, insertedIndex);
       let { lineCount } = run;

@@ -32,10 +32,10 @@ export function* findTokenEdits(
   const revisedKeys = yield* createTokenKeys(revised, options);
   const changedItems = yield* findChangedItems(sourceKeys, revisedKeys, MAX_TOKEN_EDIT_DISTANCE);
   const fullRegion = createFullRegion(source.length, revised.length);
+  yield;
   const minimalEdits = changedItems
     ? collectEdits(changedItems)
     : [trimCommonEnds(sourceKeys, revisedKeys, fullRegion)];
-  yield;
   const joinedEdits = joinSlidingEdits(minimalEdits, sourceKeys, revisedKeys);
   yield;
   const edits = absorbCoincidences(joinedEdits, source, revised);
@@ -111,6 +111,8 @@ function absorbCoincidences(
     let sourceWeight = sumWeights(source, edit.sourceStart, edit.sourceEnd);
     let revisedWeight = sumWeights(revised, edit.revisedStart, edit.revisedEnd);
     for (let previous = getLastItem(stack); previous; previous = getLastItem(stack)) {
+      // Each token weighs at least 1, so a longer run need not be weighed.
+      if (edit.sourceStart - previous.edit.sourceEnd > MAX_COINCIDENCE_WEIGHT) break;
       const commonWeight = sumWeights(source, previous.edit.sourceEnd, edit.sourceStart);
       const weightBefore = Math.max(previous.sourceWeight, previous.revisedWeight);
       const weightAfter = Math.max(sourceWeight, revisedWeight);

@@ -1,6 +1,7 @@
-import { collectGraphemes } from 'unicode-segmenter/grapheme';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { TextSpan } from './types';
+import { runToCompletion, type SlicedTask } from '../scheduling/slicedTask';
 
 /** Holds 1 at each offset of a text that lies inside a grapheme cluster. */
 export type ClusterMask = Uint8Array;
@@ -10,15 +11,23 @@ export type ClusterMask = Uint8Array;
 const JOINING_CHARACTER_PATTERN =
   /[^\u0000-\u02ff\u0370-\u0482\u2010-\u20cf\u2100-\u2bff\u3000-\u3029\u3041-\u3096\u30a0-\u9fff\uff01-\uff9d]/;
 
-export function createClusterMask(text: string): ClusterMask {
+const CLUSTERS_PER_YIELD = 1_000;
+
+export function* computeClusterMask(text: string): SlicedTask<ClusterMask> {
   const mask = new Uint8Array(text.length + 1);
   if (!JOINING_CHARACTER_PATTERN.test(text)) return mask;
-  const clusters = collectGraphemes(text);
-  for (let index = 0, offset = 0; index < clusters.length; index++) {
-    const end = offset + clusters[index].length;
+  let offset = 0;
+  let clusterCount = 0;
+  for (const cluster of splitGraphemes(text)) {
+    const end = offset + cluster.length;
     while (++offset < end) mask[offset] = 1;
+    if (++clusterCount % CLUSTERS_PER_YIELD === 0) yield;
   }
   return mask;
+}
+
+export function createClusterMask(text: string): ClusterMask {
+  return runToCompletion(computeClusterMask(text));
 }
 
 /** Returns the nearest cluster boundary at or before `offset`. */

@@ -1,4 +1,5 @@
 import type { TextProfile } from './createLineProfile';
+import { createWorkMeter } from './createWorkMeter';
 import { createFullRegion, listRegionsBetweenPairs } from './regions';
 import type { SlicedTask } from '../scheduling/slicedTask';
 
@@ -134,13 +135,14 @@ function* indexFeatures(
   profiles: readonly (TextProfile | null)[],
 ): SlicedTask<Map<string, number[]>> {
   const indexesByFeature = new Map<string, number[]>();
+  const recordWork = createWorkMeter();
   for (let index = 0; index < profiles.length; index++) {
     profiles[index]?.features.forEach((_weight, feature) => {
       const indexes = indexesByFeature.get(feature);
       if (indexes) indexes.push(index);
       else indexesByFeature.set(feature, [index]);
     });
-    if (index % 8 === 7) yield;
+    if (recordWork(profiles[index]?.compactText ?? '')) yield;
   }
   return indexesByFeature;
 }

@@ -1,5 +1,5 @@
 import { classifyCharacter } from './classifyCharacter';
-import { createClusterMask, findClusterEnd } from './graphemes';
+import { computeClusterMask, findClusterEnd } from './graphemes';
 import type { TextSpan } from './types';
 import type { SlicedTask } from '../scheduling/slicedTask';
 
@@ -15,13 +15,19 @@ export interface Token extends TextSpan {
 const IDEOGRAPH_WEIGHT = 2;
 const TOKENS_PER_YIELD = 500;
 
-// A comma joins digits only as a thousands or decimal separator, so that CSV fields stay apart.
-const NUMBER_PATTERN =
-  /\d{1,3}(?:,\d{3})+(?!\d)(?:\.\d+)?|\d+(?:\.\d+)*(?:,\d\d?(?![\d,]))?(?::\d\d(?!\d))*/y;
+// A comma joins digits only as a thousands or decimal separator, and never in a number that follows
+// a comma, so that CSV fields stay apart.
+const GROUPED_NUMBER_PATTERN = /\d{1,3}(?:,\d{3})+(?!\d)(?:\.\d+)?/;
+const DECIMAL_COMMA_PATTERN = /\d+(?:\.\d{3})*,\d\d?(?![\d,])/;
+const PLAIN_NUMBER_PATTERN = /\d+(?:\.\d+|:\d\d)*/;
+const NUMBER_PATTERN = new RegExp(
+  `(?<!,)(?:${GROUPED_NUMBER_PATTERN.source}|${DECIMAL_COMMA_PATTERN.source})|${PLAIN_NUMBER_PATTERN.source}`,
+  'y',
+);
 
 export function* tokenizeLine(text: string): SlicedTask<Token[]> {
   const tokens: Token[] = [];
-  const mask = createClusterMask(text);
+  const mask = yield* computeClusterMask(text);
   let start = 0;
   while (start < text.length) {
     const character = text[start];

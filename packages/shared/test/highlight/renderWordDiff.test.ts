@@ -38,6 +38,11 @@ describe('renderWordDiff: tokens', () => {
     expect(words).toEqual(['- Leeds,1200,[-4711-],2020', '+ Leeds,1200,{+4712+},2020']);
   });
 
+  it('separates the numbers of a list', async () => {
+    const words = await renderWords('sizes [1,2,3]', 'sizes [1,4,3]');
+    expect(words).toEqual(['- sizes [1,[-2-],3]', '+ sizes [1,{+4+},3]']);
+  });
+
   it('keeps a contraction whole', async () => {
     const words = await renderWords(["We don't agree"], ["We won't agree"]);
     expect(words).toEqual(["- We [-don't-] agree", "+ We {+won't+} agree"]);
