@@ -1,10 +1,13 @@
 import { buildDiffLines } from './buildDiffLines';
-import { createLineKey } from './createLineKey';
+import { createLineKeys } from './createLineKeys';
+import { findChangeBlocks } from './findChangeBlocks';
 import { findChangedItems } from './findChangedItems';
+import { slideChangeBlocks } from './slideChangeBlocks';
+import { splitLinesInSlices } from './splitLinesInSlices';
 import { summarizeDiff } from './summarizeDiff';
 import { COMPARISON_TIMEOUT_MS, MAX_EDIT_DISTANCE } from '../constants/limits';
+import { scaleProgress } from '../scheduling/scaleProgress';
 import { runInSlices, type SlicedTask, type TaskScheduler } from '../scheduling/slicedTask';
-import { splitLines } from '../text/splitLines';
 import type { ComparisonInput, DiffLine, Summary } from '../types/diff';
 
 export type ComparisonOutcome =
@@ -38,12 +41,19 @@ export async function compareTexts(
 }
 
 function* computeLineDiff(input: ComparisonInput): SlicedTask<LineDiff | null> {
-  const sourceLines = splitLines(input.sourceText);
-  const revisedLines = splitLines(input.revisedText);
-  const sourceKeys = sourceLines.map((line) => createLineKey(line, input));
-  const revisedKeys = revisedLines.map((line) => createLineKey(line, input));
-  const changedItems = yield* findChangedItems(sourceKeys, revisedKeys, MAX_EDIT_DISTANCE);
+  const sourceLines = yield* splitLinesInSlices(input.sourceText);
+  const revisedLines = yield* splitLinesInSlices(input.revisedText);
+  yield 0.05;
+  const sourceKeys = yield* createLineKeys(sourceLines, input);
+  const revisedKeys = yield* createLineKeys(revisedLines, input);
+  yield 0.1;
+  const search = findChangedItems(sourceKeys, revisedKeys, MAX_EDIT_DISTANCE);
+  const changedItems = yield* scaleProgress(search, 0.1, 0.9);
   if (changedItems === null) return null;
-  const lines = buildDiffLines(sourceLines, revisedLines, changedItems);
+  yield 0.9;
+  const blocks = findChangeBlocks(changedItems);
+  const slidBlocks = yield* slideChangeBlocks(blocks, { source: sourceKeys, revised: revisedKeys });
+  yield 0.95;
+  const lines = yield* buildDiffLines(sourceLines, revisedLines, slidBlocks);
   return { lines, sourceLineCount: sourceLines.length, revisedLineCount: revisedLines.length };
 }

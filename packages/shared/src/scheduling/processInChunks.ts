@@ -1,17 +1,16 @@
 import type { SlicedTask } from './slicedTask';
 
-const CHUNK_ITEM_COUNT = 2048;
-
 /**
  * Calls `processChunk` on consecutive ranges that cover `[0, itemCount)`, yielding between them.
  * The per-item loop stays in a plain function, which Hermes runs faster than a generator.
  */
 export function* processInChunks(
   itemCount: number,
+  chunkItemCount: number,
   processChunk: (startIndex: number, endIndex: number) => void,
 ): SlicedTask<void> {
-  for (let startIndex = 0; startIndex < itemCount; startIndex += CHUNK_ITEM_COUNT) {
+  for (let startIndex = 0; startIndex < itemCount; startIndex += chunkItemCount) {
     if (startIndex > 0) yield;
-    processChunk(startIndex, Math.min(startIndex + CHUNK_ITEM_COUNT, itemCount));
+    processChunk(startIndex, Math.min(startIndex + chunkItemCount, itemCount));
   }
 }

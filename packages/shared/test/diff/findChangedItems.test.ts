@@ -54,4 +54,20 @@ describe('findChangedItems', () => {
       expect(findChanges(sourceKeys, revisedKeys, editDistance - 1)).toBeNull();
     });
   });
+
+  it.each([2, 20, 400])('is minimal on long sequences of %i distinct keys', (distinctKeyCount) => {
+    const keys = fc.array(fc.nat(distinctKeyCount - 1).map(String), {
+      minLength: 1_500,
+      maxLength: 2_500,
+      size: 'max',
+    });
+    fc.assert(
+      fc.property(fc.noBias(keys), fc.noBias(keys), (sourceKeys, revisedKeys) => {
+        expect(countChanges(findChanges(sourceKeys, revisedKeys))).toBe(
+          calculateEditDistance(sourceKeys, revisedKeys),
+        );
+      }),
+      { ...PROPERTY_PARAMETERS, numRuns: 4, endOnFailure: true },
+    );
+  });
 });
