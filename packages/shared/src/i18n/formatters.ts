@@ -38,3 +38,12 @@ export function formatRelativeDate(timeMs: number, nowMs: number, t: TFunction):
   if (value.getFullYear() === now.getFullYear()) return t('format.dayAndMonth', { value });
   return t('format.date', { value });
 }
+
+/** The summary as one sentence, for screen readers. */
+export function describeSummary(summary: Summary, t: TFunction): string {
+  const { inserted, deleted, equal } = summary;
+  const counts = t('summary.counts', { inserted, deleted, equal });
+  return hasDifferences(summary)
+    ? t('summary.description', { similarity: formatSimilarity(summary, t), counts })
+    : t('summary.identicalDescription', { counts });
+}

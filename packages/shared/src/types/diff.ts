@@ -10,6 +10,11 @@ export type Side = (typeof SIDES)[number];
 /** The property that holds each side's text in `ComparisonInput`. */
 export const TEXT_FIELDS = { source: 'sourceText', revised: 'revisedText' } as const;
 
+export interface LineLocation {
+  side: Side;
+  lineNo: number;
+}
+
 export interface ComparisonOptions {
   caseMode: CaseMode;
   whitespaceMode: WhitespaceMode;
