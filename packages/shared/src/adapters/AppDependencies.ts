@@ -7,6 +7,7 @@ import type { PdfPrinter } from './PdfPrinter';
 import type { TextClipboard } from './TextClipboard';
 import type { UiScheduler } from './UiScheduler';
 import type { Repositories } from '../types/repositories';
+import type { Appearance } from '../types/settings';
 
 /** Everything that the app needs from the platform. Each entry point supplies one. */
 export interface AppDependencies {
@@ -15,6 +16,8 @@ export interface AppDependencies {
   /** Deletes the exports, picker copies and print batches of earlier launches. */
   deleteCachedFiles(): Promise<void>;
   playLightHaptic(): void;
+  /** Applies the app's appearance to dialogs, pickers and the window behind the screens. */
+  setSystemAppearance(appearance: Appearance, backgroundColor: string): void;
   clipboard: TextClipboard;
   cryptography: Cryptography;
   dialogs: Dialogs;

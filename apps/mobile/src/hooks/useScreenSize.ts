@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
+import { TABLET_MIN_WIDTH } from '../theme/metrics';
+
+/** Below this height, in points at the user's font scale, fixed headers leave too little room. */
+const MIN_REGULAR_HEIGHT = 600;
+
+export function useScreenSize(): { isWide: boolean; isShort: boolean } {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isWide: width >= TABLET_MIN_WIDTH,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+  };
+}
