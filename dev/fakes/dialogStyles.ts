@@ -2,7 +2,6 @@
 export const DIALOG_STYLES = `
 .preview-alert {
   --separator: 1px solid light-dark(#d1d1d6, #48484a);
-  color-scheme: light dark;
   width: 270px;
   padding: 0;
   border: 0;

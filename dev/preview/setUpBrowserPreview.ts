@@ -5,6 +5,7 @@ import { browserDialogs } from '../fakes/browserDialogs';
 import { browserFilePicker } from '../fakes/browserFilePicker';
 import { browserFileSharer } from '../fakes/browserFileSharer';
 import { browserPdfPrinter } from '../fakes/browserPdfPrinter';
+import { setBrowserAppearance } from '../fakes/setBrowserAppearance';
 import { injectFaults } from './injectFaults';
 import { createPreviewApi } from './previewApi';
 import { showPreviewControl } from './previewControl';
@@ -17,6 +18,7 @@ export function setUpBrowserPreview(): AppDependencies {
     // The fakes write no files, and a browser has no haptics.
     deleteCachedFiles: async () => undefined,
     playLightHaptic: () => undefined,
+    setSystemAppearance: setBrowserAppearance,
     dialogs: browserDialogs,
     filePicker: browserFilePicker,
     fileSharer: browserFileSharer,

@@ -11,12 +11,14 @@ import { fileSharer } from './fileSharer';
 import { playLightHaptic } from './haptics';
 import { pdfPrinter } from './pdfPrinter';
 import { openSqlConnection } from './sqlConnection';
+import { setSystemAppearance } from './systemAppearance';
 import { createUiScheduler } from './uiScheduler';
 
 export const deviceDependencies: AppDependencies = {
   openRepositories: () => openRepositories(openSqlConnection),
   deleteCachedFiles,
   playLightHaptic,
+  setSystemAppearance,
   clipboard,
   cryptography,
   dialogs,
