@@ -1,5 +1,4 @@
-import type { InternedKeys } from './internKeys';
-import type { SlicedTask } from '../scheduling/slicedTask';
+import { ABSENT_ID, type InternedKeys } from './internKeys';
 
 export interface ReducedSide {
   /** The retained items. */
@@ -10,27 +9,20 @@ export interface ReducedSide {
   discarded: Uint8Array;
 }
 
-export interface ReducedSides {
-  source: ReducedSide;
-  revised: ReducedSide;
-  /** The size of the multiset intersection, which no common subsequence can exceed. */
-  maxMatchCount: number;
-}
-
 /**
  * Removes the items that the other side does not contain. They are in no common subsequence, so
  * the script stays minimal while the search has a smaller N and D.
  */
-export function* discardOneSidedItems(keys: InternedKeys): SlicedTask<ReducedSides> {
-  const { sourceIds, revisedIds } = keys;
-  const idCount = sourceIds.length + 1;
-  const sourceCounts = countIds(sourceIds, idCount);
-  const revisedCounts = countIds(revisedIds, idCount);
-  yield;
-  const source = reduceSide(sourceIds, revisedCounts);
-  const revised = reduceSide(revisedIds, sourceCounts);
-  yield;
-  return { source, revised, maxMatchCount: sumMinimums(sourceCounts, revisedCounts) };
+export function discardOneSidedItems({ sourceIds, revisedIds }: InternedKeys): {
+  source: ReducedSide;
+  revised: ReducedSide;
+} {
+  const isShared = new Uint8Array(sourceIds.length + 1);
+  for (let index = 0, { length } = revisedIds; index < length; index++) {
+    isShared[revisedIds[index]] = 1;
+  }
+  isShared[ABSENT_ID] = 0;
+  return { source: reduceSide(sourceIds, isShared), revised: reduceSide(revisedIds, isShared) };
 }
 
 /** Converts the changed flags of the retained items into flags for the original items. */
@@ -42,13 +34,7 @@ export function restoreDiscardedItems(side: ReducedSide, changed: Uint8Array): U
   return originalChanged;
 }
 
-function countIds(ids: Int32Array, idCount: number): Int32Array {
-  const counts = new Int32Array(idCount);
-  for (let index = 0, { length } = ids; index < length; index++) counts[ids[index]]++;
-  return counts;
-}
-
-function reduceSide(originalIds: Int32Array, otherSideCounts: Int32Array): ReducedSide {
+function reduceSide(originalIds: Int32Array, isShared: Uint8Array): ReducedSide {
   const { length } = originalIds;
   const ids = new Int32Array(length);
   const originalIndexes = new Int32Array(length);
@@ -56,7 +42,7 @@ function reduceSide(originalIds: Int32Array, otherSideCounts: Int32Array): Reduc
   let retainedCount = 0;
   for (let index = 0; index < length; index++) {
     const id = originalIds[index];
-    if (otherSideCounts[id] === 0) {
+    if (isShared[id] === 0) {
       discarded[index] = 1;
     } else {
       ids[retainedCount] = id;
@@ -64,14 +50,4 @@ function reduceSide(originalIds: Int32Array, otherSideCounts: Int32Array): Reduc
     }
   }
   return { ids: ids.subarray(0, retainedCount), originalIndexes, discarded };
-}
-
-function sumMinimums(sourceCounts: Int32Array, revisedCounts: Int32Array): number {
-  let sum = 0;
-  for (let id = 1, { length } = sourceCounts; id < length; id++) {
-    const sourceCount = sourceCounts[id];
-    const revisedCount = revisedCounts[id];
-    sum += sourceCount < revisedCount ? sourceCount : revisedCount;
-  }
-  return sum;
 }

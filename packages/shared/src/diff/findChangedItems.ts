@@ -1,12 +1,14 @@
+import { attemptRawSearch } from './attemptRawSearch';
+import { calculateMinEditDistance } from './calculateMinEditDistance';
 import { discardOneSidedItems, restoreDiscardedItems } from './discardOneSidedItems';
 import { findShortestScript } from './findShortestScript';
 import { internKeys } from './internKeys';
+import { countRegionItems, createWholeRegion } from './regions';
 import { trimCommonEnds } from './trimCommonEnds';
-import type { ChangedItems, Region } from './types';
-import { scaleProgress } from '../scheduling/scaleProgress';
+import type { ChangedItems } from './types';
 import type { SlicedTask } from '../scheduling/slicedTask';
 
-const RAW_SEARCH_END_FRACTION = 0.05;
+const STEP_COUNT_PER_YIELD = 20_000;
 
 /**
  * Finds a shortest edit script between two key sequences. Returns null when it has more than
@@ -17,27 +19,29 @@ export function* findChangedItems(
   revisedKeys: readonly string[],
   maxEditDistance: number,
 ): SlicedTask<ChangedItems | null> {
-  const region = trimCommonEnds(sourceKeys, revisedKeys, createRegion(sourceKeys, revisedKeys));
-  const itemCount = region.sourceEnd - region.sourceStart + region.revisedEnd - region.revisedStart;
-
-  // Interning costs O(N) and the search O(D²), so a small D is found sooner on the raw keys.
-  const maxRawDistance = Math.min(maxEditDistance, 2 * Math.sqrt(itemCount));
-  const rawSearch = findShortestScript(sourceKeys, revisedKeys, region, maxRawDistance);
-  const rawChanges = yield* scaleProgress(rawSearch, 0, RAW_SEARCH_END_FRACTION);
+  const region = trimCommonEnds(
+    sourceKeys,
+    revisedKeys,
+    createWholeRegion(sourceKeys, revisedKeys),
+  );
+  const rawChanges = yield* attemptRawSearch(sourceKeys, revisedKeys, region, maxEditDistance);
   if (rawChanges !== null) return rawChanges;
 
   const internedKeys = yield* internKeys(sourceKeys, revisedKeys, region);
-  const { source, revised, maxMatchCount } = yield* discardOneSidedItems(internedKeys);
-  if (itemCount - 2 * maxMatchCount > maxEditDistance) return null;
+  const itemCount = countRegionItems(region);
+  if (itemCount > maxEditDistance) {
+    if (calculateMinEditDistance(internedKeys) > maxEditDistance) return null;
+    yield;
+  }
 
+  const { source, revised } = discardOneSidedItems(internedKeys);
   const discardedCount = itemCount - source.ids.length - revised.ids.length;
-  const search = findShortestScript(
+  const changes = yield* findShortestScript(
     source.ids,
     revised.ids,
-    createRegion(source.ids, revised.ids),
-    maxEditDistance - discardedCount,
+    createWholeRegion(source.ids, revised.ids),
+    { maxEditDistance: maxEditDistance - discardedCount, stepCountPerYield: STEP_COUNT_PER_YIELD },
   );
-  const changes = yield* scaleProgress(search, RAW_SEARCH_END_FRACTION, 1);
   if (changes === null) return null;
 
   const sourceChanged = new Uint8Array(sourceKeys.length);
@@ -45,8 +49,4 @@ export function* findChangedItems(
   sourceChanged.set(restoreDiscardedItems(source, changes.sourceChanged), region.sourceStart);
   revisedChanged.set(restoreDiscardedItems(revised, changes.revisedChanged), region.revisedStart);
   return { sourceChanged, revisedChanged };
-}
-
-function createRegion(source: ArrayLike<unknown>, revised: ArrayLike<unknown>): Region {
-  return { sourceStart: 0, sourceEnd: source.length, revisedStart: 0, revisedEnd: revised.length };
 }

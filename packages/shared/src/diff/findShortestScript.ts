@@ -6,11 +6,15 @@ import {
   type SplitPoint,
   type WorkBudget,
 } from './findMiddleSnake';
+import { countRegionItems } from './regions';
 import { trimCommonEnds } from './trimCommonEnds';
 import type { ChangedItems, Region } from './types';
-import type { SlicedTask } from '../scheduling/slicedTask';
 
-const STEP_COUNT_PER_YIELD = 20_000;
+export interface SearchLimits {
+  maxEditDistance: number;
+  /** A step is one comparison of two items. */
+  stepCountPerYield: number;
+}
 
 interface Subproblem {
   region: Region;
@@ -22,18 +26,19 @@ interface Subproblem {
 
 /**
  * The linear-space form of Myers' algorithm: splits `wholeRegion` at its middle snake until each
- * part is trivial. Returns null when the edit distance exceeds `maxEditDistance`.
+ * part is trivial. Yields the completed fraction. Returns null when the edit distance exceeds
+ * `maxEditDistance`.
  */
 export function* findShortestScript<Item>(
   source: ArrayLike<Item>,
   revised: ArrayLike<Item>,
   wholeRegion: Region,
-  maxEditDistance: number,
-): SlicedTask<ChangedItems | null> {
+  { maxEditDistance, stepCountPerYield }: SearchLimits,
+): Generator<number, ChangedItems | null, void> {
   const sourceChanged = new Uint8Array(source.length);
   const revisedChanged = new Uint8Array(revised.length);
   const changedItems: ChangedItems = { sourceChanged, revisedChanged };
-  const budget: WorkBudget = { remainingStepCount: STEP_COUNT_PER_YIELD };
+  const budget: WorkBudget = { remainingStepCount: stepCountPerYield };
   const stack: Subproblem[] = [
     { region: wholeRegion, maxEditDistance, progressStart: 0, progressSpan: 1 },
   ];
@@ -42,8 +47,7 @@ export function* findShortestScript<Item>(
     const region = trimCommonEnds(source, revised, subproblem.region);
     const { sourceStart, sourceEnd, revisedStart, revisedEnd } = region;
     if (sourceStart === sourceEnd || revisedStart === revisedEnd) {
-      const editDistance = sourceEnd - sourceStart + (revisedEnd - revisedStart);
-      if (editDistance > subproblem.maxEditDistance) return null;
+      if (countRegionItems(region) > subproblem.maxEditDistance) return null;
       sourceChanged.fill(1, sourceStart, sourceEnd);
       revisedChanged.fill(1, revisedStart, revisedEnd);
       continue;
@@ -55,7 +59,7 @@ export function* findShortestScript<Item>(
     let splitPoint = findMiddleSnake(search, budget);
     while (splitPoint === 'suspended') {
       yield progressStart + (estimateSearchProgress(search) * progressSpan) / 2;
-      budget.remainingStepCount = STEP_COUNT_PER_YIELD;
+      budget.remainingStepCount = stepCountPerYield;
       splitPoint = findMiddleSnake(search, budget);
     }
     if (splitPoint === 'tooDistant') return null;

@@ -5,12 +5,13 @@ import type { SlicedTask } from '../scheduling/slicedTask';
 const CHUNK_KEY_COUNT = 1024;
 const SLOTS_PER_KEY = 4;
 const MAX_PROBE_COUNT = 3;
-const ABSENT_ID = 0;
+
+export const ABSENT_ID = 0;
 
 /** A key's ID is 1 + the index of its first occurrence in the source. */
 export interface InternedKeys {
   sourceIds: Int32Array;
-  /** 0 for a key that the source does not contain. */
+  /** `ABSENT_ID` for a key that the source does not contain. */
   revisedIds: Int32Array;
 }
 

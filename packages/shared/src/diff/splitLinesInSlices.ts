@@ -6,6 +6,8 @@ export const CHUNK_LENGTH = 524_288;
 
 /** Returns the same lines as `splitLines`. */
 export function* splitLinesInSlices(text: string): SlicedTask<string[]> {
+  if (text.length <= CHUNK_LENGTH) return splitLines(text);
+
   const chunks: string[][] = [];
   let start = 0;
   for (let end = CHUNK_LENGTH; end < text.length; end += CHUNK_LENGTH) {
