@@ -9,7 +9,11 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     // The compiled package lacks the worklet directives that its gesture callbacks need.
-    moduleNameMapper: { '^react-native-gesture-handler$': 'react-native-gesture-handler/src' },
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns: [nodeModulesPattern, ...otherIgnorePatterns],
   };
 }

@@ -9,6 +9,8 @@ export interface Autosaver<Field> {
   schedule(fields: readonly Field[]): void;
   /** Saves now. Resolves with true when every field scheduled before the call is stored. */
   flush(): Promise<boolean>;
+  /** True when `field` is scheduled, or its last save failed. */
+  isUnsaved(field: Field): boolean;
 }
 
 /**
@@ -54,5 +56,5 @@ export function createAutosaver<Field>(
     void flushAfterDelay();
   }
 
-  return { schedule, flush };
+  return { schedule, flush, isUnsaved: (field) => unsavedFields.has(field) };
 }

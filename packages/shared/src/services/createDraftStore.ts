@@ -11,6 +11,7 @@ import {
   type SectionedText,
 } from '../text/sectionedText';
 import {
+  SIDES,
   TEXT_FIELDS,
   type ComparisonInput,
   type ComparisonOptions,
@@ -47,6 +48,7 @@ export interface DraftStore extends ObservableState<Draft> {
   /** Stores `summary` unless the draft has changed since `inputVersion`. */
   saveSummary(summary: Summary, inputVersion: number): Promise<boolean>;
   flush(): Promise<boolean>;
+  listUnsavedSides(): Side[];
 }
 
 type InputField = keyof ComparisonInput;
@@ -113,6 +115,7 @@ export function createDraftStore(
     getTitle,
     changeSection,
     flush: autosaver.flush,
+    listUnsavedSides: () => SIDES.filter((side) => autosaver.isUnsaved(TEXT_FIELDS[side])),
 
     getInput() {
       const { source, revised, caseMode, whitespaceMode } = getState();

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,9 +29,12 @@ export function useTextReplacement(
   const { requestConfirmation } = useDialogs();
   const { t } = useTranslation();
   const showToast = useToast();
+  const navigation = useNavigation();
   const [isImporting, setIsImporting] = useState(false);
 
   async function replaceAfterConfirmation(side: Side, text: string): Promise<boolean> {
+    // A slow read can finish after the Editor has closed, when its draft is out of date.
+    if (!navigation.isFocused()) return false;
     const isClearing = text === '';
     const isAllowed =
       getTotalMetrics(store.getState()[side]).byteCount === 0 ||

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftStore } from '@lineproof/shared/services/createDraftStore';
+import { SIDES, type Side } from '@lineproof/shared/types/diff';
 
 import { useDependencies } from '../../providers/DependenciesProvider';
 
@@ -14,12 +15,26 @@ const DISCARD_BUTTON_INDEX = 2;
 export function useUnsavedDraftGuard(
   store: DraftStore,
   isSaved: boolean,
-  shareText: () => Promise<void>,
+  shareText: (side: Side) => Promise<void>,
 ): void {
   const navigation = useNavigation();
   const { dialogs } = useDependencies();
   const { t } = useTranslation();
   const isLeavingRef = useRef(false);
+
+  async function shareUnsavedText(): Promise<void> {
+    const unsavedSides = store.listUnsavedSides();
+    if (unsavedSides.length === 1) return shareText(unsavedSides[0]);
+    const buttonIndex = await dialogs.showDialog({
+      title: t('editor.unsaved.share'),
+      buttons: [
+        ...SIDES.map((side) => ({ label: t(`sides.${side}`), style: 'default' as const })),
+        { label: t('common.cancel'), style: 'cancel' },
+      ],
+    });
+    const side = SIDES.find((_side, index) => index === buttonIndex);
+    if (side) await shareText(side);
+  }
 
   async function confirmDiscard(): Promise<boolean> {
     const buttonIndex = await dialogs.showDialog({
@@ -31,7 +46,7 @@ export function useUnsavedDraftGuard(
         { label: t('editor.unsaved.leave'), style: 'destructive' },
       ],
     });
-    if (buttonIndex === SHARE_BUTTON_INDEX) await shareText();
+    if (buttonIndex === SHARE_BUTTON_INDEX) await shareUnsavedText();
     return buttonIndex === DISCARD_BUTTON_INDEX;
   }
 

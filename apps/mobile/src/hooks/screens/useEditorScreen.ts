@@ -8,7 +8,7 @@ import { shareText } from '@lineproof/shared/services/shareText';
 import { findLimitViolation, type LimitViolation } from '@lineproof/shared/text/limitViolations';
 import { getTotalMetrics, joinSections } from '@lineproof/shared/text/sectionedText';
 import { appendTitleSuffix } from '@lineproof/shared/text/titles';
-import { SIDES } from '@lineproof/shared/types/diff';
+import { SIDES, type Side } from '@lineproof/shared/types/diff';
 import type { Comparison, SnapshotListItem } from '@lineproof/shared/types/records';
 
 import { openSnapshot } from '../../navigation/routes';
@@ -90,14 +90,16 @@ export function useEditorScreen(comparison: Comparison): EditorScreenState {
     setProblem({ title: t(`errors.${code}.title`), hint: t(`errors.${code}.hint`) });
   }
 
-  function getSideText(): string {
-    return joinSections(store.getState()[side]);
+  function getSideText(textSide: Side): string {
+    return joinSections(store.getState()[textSide]);
   }
 
-  async function shareSideText(): Promise<void> {
-    await shareText(fileSharer, { title: store.getTitle(), side, text: getSideText() }).catch(() =>
-      showErrorBanner('shareFailed'),
-    );
+  async function shareSideText(textSide: Side): Promise<void> {
+    await shareText(fileSharer, {
+      title: store.getTitle(),
+      side: textSide,
+      text: getSideText(textSide),
+    }).catch(() => showErrorBanner('shareFailed'));
   }
 
   async function startNextRound(): Promise<void> {
@@ -142,8 +144,8 @@ export function useEditorScreen(comparison: Comparison): EditorScreenState {
     importFile: () => runAction(() => replacement.importFile(side)),
     pasteText: () => runAction(() => replacement.pasteText(side)),
     clearText: () => runAction(() => replacement.clearText(side)),
-    copyText: () => runAction(() => copyText(getSideText())),
-    shareText: () => runAction(shareSideText),
+    copyText: () => runAction(() => copyText(getSideText(side))),
+    shareText: () => runAction(() => shareSideText(side)),
     compare: () => runAction(compareAction.compare),
     startNextRound: () => runAction(startNextRound),
     openSnapshot: (id) => runAction(() => openSnapshot(id)),
