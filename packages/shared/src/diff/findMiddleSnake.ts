@@ -9,7 +9,7 @@
 
 import type { Region } from './types';
 
-/** The number of forward rounds that are kept for backtracking, in at most 130 KB. */
+/** The number of forward rounds that are kept for backtracking, in about 130 KB. */
 const MAX_TRACED_ROUND_COUNT = 256;
 
 /** The furthest-reaching paths from one corner of the region. */
