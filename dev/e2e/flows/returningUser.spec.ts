@@ -1,0 +1,30 @@
+import { expect, test } from '../support/fixtures';
+
+test.beforeEach(async ({ app }) => {
+  await app.loadSampleRecords();
+});
+
+test('a search finds a comparison by its text and opens it', async ({ app, page }) => {
+  await page.getByRole('searchbox').fill('PROJECT LEAD');
+  await expect(app.getText('1 result')).toBeVisible();
+  await app.getCard('project lead').tap();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Contract v2');
+});
+
+test('a swipe and a confirmation delete a comparison', async ({ app }) => {
+  await app.drag(app.getCard('Tenancy terms'), -110, 0);
+  await app.tapButton('Delete');
+  await app.getDialog().getByRole('button', { name: 'Delete' }).tap();
+  await expect(app.getCard('Tenancy terms')).toBeHidden();
+});
+
+test('the link from a snapshot returns to the Editor that is already open', async ({ app }) => {
+  await app.getCard('Contract v2').tap();
+  await app.compare();
+  await app.freeze('');
+  await app.tapButton('More actions');
+  await app.tapButton('Open comparison');
+  await expect(app.getInput('source')).toBeVisible();
+  await app.tapButton('Back');
+  await expect(app.getCard('Price list')).toBeVisible();
+});
