@@ -48,18 +48,18 @@ export function BottomSheet({
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
       style={styles.overlay}
     >
-      <Pressable
-        aria-hidden
-        focusable={false}
-        disabled={!closesOnBackdrop}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + space.sm }]}
       >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          disabled={!closesOnBackdrop}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           role="dialog"
           aria-modal
@@ -96,7 +96,7 @@ export function BottomSheet({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.backdrop },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     width: '100%',

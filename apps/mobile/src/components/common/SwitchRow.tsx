@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useAppTheme } from '../../theme/useAppTheme';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radius } from '../../theme/metrics';
 import { ListRow } from './ListRow';
+
+const THUMB_SIZE = 27;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 2;
 
 interface SwitchRowProps {
   label: string;
@@ -10,20 +16,34 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the control, because the platform's switch is below the target size. */
+/** The whole row is the control, because a switch alone is below the minimum target size. */
 export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactNode {
-  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
+    [isOn],
+  );
   return (
     <ListRow role="switch" aria-checked={isOn} label={label} onPress={() => onChange(!isOn)}>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={isOn}
-          thumbColor={colors.switchThumb}
-          trackColor={{ false: colors.switchTrack, true: colors.accent }}
-        />
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <Animated.View style={[styles.thumb, thumbPosition]} />
       </View>
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radius.pill,
+    backgroundColor: colors.switchTrack,
+  },
+  activeTrack: { backgroundColor: colors.accent },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.switchThumb,
+  },
+}));

@@ -7,6 +7,9 @@ import type { Side } from '@lineproof/shared/types/diff';
 import { MONOSPACE_FONT } from '../../theme/metrics';
 import { AppTextInput } from '../common/AppTextInput';
 
+/** An input cannot take focus until the screen or sheet above it has finished closing. */
+const FOCUS_DELAY_MS = 400;
+
 interface SectionInputProps {
   side: Side;
   value: string;
@@ -29,7 +32,9 @@ export function SectionInput({
   const [caretOffset, setCaretOffset] = useState(initialCaretOffset);
 
   useEffect(() => {
-    if (caretOffset !== null) inputRef.current?.focus();
+    if (caretOffset === null) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [caretOffset]);
 
   // An input that unmounts while focused reports no blur.

@@ -10,6 +10,7 @@ import { MIN_TARGET_SIZE } from '../../theme/metrics';
 
 export const OVERVIEW_STRIP_WIDTH = 12;
 const MIN_INDICATOR_HEIGHT = 24;
+const TRACK_HIT_SLOP = { left: 8 };
 
 interface OverviewStripProps {
   marks: readonly OverviewMark[];
@@ -78,6 +79,8 @@ export function OverviewStrip({
       <View
         testID="overview-track"
         aria-hidden
+        tabIndex={-1}
+        hitSlop={TRACK_HIT_SLOP}
         style={styles.track}
         onResponderGrant={startDragOnTrack}
         {...responderProps}

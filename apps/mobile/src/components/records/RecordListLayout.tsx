@@ -55,7 +55,13 @@ export function RecordListLayout({
 const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 6 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 48 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    minHeight: 48,
+  },
   title: { flexGrow: 1 },
   actions: { flexDirection: 'row', gap: space.sm },
 });
