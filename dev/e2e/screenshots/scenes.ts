@@ -109,7 +109,7 @@ export const scenes = {
     await app.importFile(
       'source',
       'Minutes.txt',
-      'The meeting adjourned at noon. '.repeat(2).concat('.\n').repeat(32_768),
+      'The meeting was adjourned at noon and resumed on the next day.\r\n'.repeat(32_768),
     );
     await app.getInput('source').filter({ hasText: 'meeting' }).press('x');
     await capture('limit-bytes');

@@ -142,10 +142,13 @@ function SnapshotContent({ screen }: { screen: SnapshotScreenState }): ReactNode
       </ScrollView>
     );
   }
+  // The stepper would cover the header's controls until diff lines have scrolled into view.
+  const { startIndex, endIndex } = viewer.rowWindow.visibleRange;
+  const showsStepper = !viewer.find.isOpen && (startIndex >= 0 || endIndex > 1);
   return (
     <>
       <DiffView viewer={viewer} header={header} bottomPadding={FLOATING_STEPPER_CLEARANCE} />
-      {!viewer.find.isOpen && <FloatingChangeStepper changes={viewer.changes} />}
+      {showsStepper && <FloatingChangeStepper changes={viewer.changes} />}
     </>
   );
 }
@@ -180,5 +183,5 @@ const styles = StyleSheet.create({
   header: { gap: space.md, paddingHorizontal: space.lg },
   wideHeader: { flexDirection: 'row' },
   textHeader: { paddingBottom: space.md },
-  summaryAndTabs: { gap: space.md, justifyContent: 'space-between' },
+  summaryAndTabs: { gap: space.md },
 });

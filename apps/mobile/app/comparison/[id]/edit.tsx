@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
-import { SIDES } from '@lineproof/shared/types/diff';
 import type { Comparison } from '@lineproof/shared/types/records';
 
 import { ActionBar } from '../../../src/components/common/ActionBar';
 import { AppText } from '../../../src/components/common/AppText';
-import { AppTextInput } from '../../../src/components/common/AppTextInput';
 import { BottomSheet } from '../../../src/components/common/BottomSheet';
 import { Button } from '../../../src/components/common/Button';
 import { IconButton } from '../../../src/components/common/IconButton';
@@ -15,7 +13,7 @@ import { NavigationBar } from '../../../src/components/common/NavigationBar';
 import { ProgressSheet } from '../../../src/components/common/ProgressSheet';
 import { RecordLoader } from '../../../src/components/common/RecordLoader';
 import { ScreenLayout } from '../../../src/components/common/ScreenLayout';
-import { SegmentedControl } from '../../../src/components/common/SegmentedControl';
+import { DraftHeader } from '../../../src/components/comparison/DraftHeader';
 import { EditorBanners } from '../../../src/components/comparison/EditorBanners';
 import { EditorMenuSheet } from '../../../src/components/comparison/EditorMenuSheet';
 import { GoToLineSheet } from '../../../src/components/comparison/GoToLineSheet';
@@ -30,6 +28,7 @@ import {
   type EditorScreenState,
 } from '../../../src/hooks/screens/useEditorScreen';
 import { useRouteRecord } from '../../../src/hooks/useRouteRecord';
+import { useScreenSize } from '../../../src/hooks/useScreenSize';
 import { goBack } from '../../../src/navigation/routes';
 import { useRepositories } from '../../../src/providers/RepositoriesProvider';
 import { MAX_BAR_FONT_SCALE, space } from '../../../src/theme/metrics';
@@ -53,6 +52,7 @@ function Editor({ comparison }: { comparison: Comparison }): ReactNode {
   const { t } = useTranslation();
   const screen = useEditorScreen(comparison);
   const keyboard = useKeyboardLayout();
+  const { isWide } = useScreenSize();
   const { draft, store, editorSide, compareTask } = screen;
   const hasSheet = screen.sheet !== null || compareTask.progress !== null;
 
@@ -82,36 +82,15 @@ function Editor({ comparison }: { comparison: Comparison }): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {!keyboard.isTyping && (
-          <AppTextInput
-            aria-label={t('editor.titleLabel')}
-            placeholder={t('comparison.untitled')}
-            returnKeyType="done"
-            selectTextOnFocus={draft.title === t('comparison.untitled')}
-            value={draft.title}
-            onChangeText={store.setTitle}
-            style={styles.title}
-          />
-        )}
         {!keyboard.isMinimal && (
-          <View style={styles.sideRow}>
-            <View style={styles.fill}>
-              <SegmentedControl
-                segmentRole="tab"
-                values={SIDES}
-                selectedValue={editorSide.side}
-                getLabel={(side) => t(`sides.${side}`)}
-                onSelect={editorSide.selectSide}
-              />
-            </View>
-            <IconButton
-              isOutlined
-              icon="swap-horizontal-outline"
-              color="accent"
-              label={t('editor.swapSides')}
-              onPress={screen.swapSides}
-            />
-          </View>
+          <DraftHeader
+            title={draft.title}
+            isTitleHidden={keyboard.isTyping && !isWide}
+            side={editorSide.side}
+            onChangeTitle={store.setTitle}
+            onSelectSide={editorSide.selectSide}
+            onSwapSides={screen.swapSides}
+          />
         )}
         <TextCard
           editorSide={editorSide}
@@ -145,8 +124,9 @@ function Editor({ comparison }: { comparison: Comparison }): ReactNode {
             label={t('editor.compare')}
             isDisabled={screen.violations.length > 0}
             isBusy={compareTask.isRunning}
+            maxFontScale={MAX_BAR_FONT_SCALE}
             onPress={screen.compare}
-            style={styles.compareButton}
+            style={isWide ? styles.wideCompareButton : styles.compareButton}
           />
         </ActionBar>
       )}
@@ -210,8 +190,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
-  title: { fontWeight: '600' },
-  sideRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
   compareButton: { flexGrow: 1 },
+  wideCompareButton: { minWidth: 240 },
 });

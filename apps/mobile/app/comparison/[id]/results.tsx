@@ -14,6 +14,7 @@ import { DiffView } from '../../../src/components/diff/DiffView';
 import { DiffViewerSheet } from '../../../src/components/diff/DiffViewerSheet';
 import { FindBar, FindStepper } from '../../../src/components/diff/FindBar';
 import { SummaryCard } from '../../../src/components/diff/SummaryCard';
+import { SummaryCounts } from '../../../src/components/diff/SummaryCounts';
 import { FreezeSheet } from '../../../src/components/snapshot/FreezeSheet';
 import { useResultsScreen } from '../../../src/hooks/screens/useResultsScreen';
 import { useScreenSize } from '../../../src/hooks/useScreenSize';
@@ -45,7 +46,7 @@ export default function ResultsRoute(): ReactNode {
 
 function Results({ activeRun }: { activeRun: ActiveRun }): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useScreenSize();
+  const { isNarrow, isWide, isShort } = useScreenSize();
   const screen = useResultsScreen(activeRun);
   const { viewer, freezeStep } = screen;
 
@@ -107,8 +108,14 @@ function Results({ activeRun }: { activeRun: ActiveRun }): ReactNode {
       ) : (
         <ActionBar>
           <ChangeStepper changes={viewer.changes} />
+          {isWide && isShort && (
+            // In landscape the summary card scrolls away with the header.
+            <View style={styles.counts}>
+              <SummaryCounts summary={activeRun.run.summary} />
+            </View>
+          )}
           <Button
-            icon="snow-outline"
+            icon={isNarrow ? undefined : 'snow-outline'}
             label={t('freeze.action')}
             maxFontScale={MAX_BAR_FONT_SCALE}
             onPress={screen.openFreezeSheet}
@@ -123,6 +130,7 @@ function Results({ activeRun }: { activeRun: ActiveRun }): ReactNode {
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.lg },
   inlineSummary: { paddingRight: 0 },
-  freezeButton: { flex: 1, minWidth: 110, paddingHorizontal: space.sm },
+  counts: { justifyContent: 'center' },
+  freezeButton: { flex: 1, minWidth: 96, paddingHorizontal: space.sm },
   wideFreezeButton: { paddingHorizontal: space.xl },
 });

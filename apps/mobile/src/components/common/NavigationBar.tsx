@@ -71,7 +71,12 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE + space.xs,
     paddingHorizontal: space.xs,
   },
-  back: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
   titleArea: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   spacer: { flexShrink: 1 },
   title: { maxWidth: '100%', flexShrink: 0 },

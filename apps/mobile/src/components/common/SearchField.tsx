@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, space } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, radius, space } from '../../theme/metrics';
 import { getSurfaceStyle } from '../../theme/surfaces';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -27,6 +27,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         returnKeyType="search"
         style={styles.input}
         {...inputProps}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { TONE_COLORS, type Tone } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -27,10 +28,11 @@ export function StatusMessage({
 }: PropsWithChildren<StatusMessageProps>): ReactNode {
   const { colors } = useAppTheme();
   const { text, tint } = TONE_COLORS[tone];
+  const { isShort } = useScreenSize();
   useAnnouncement(title);
   return (
     <View style={styles.message}>
-      {illustration}
+      {!isShort && illustration}
       {icon && (
         <View style={[styles.iconCircle, { backgroundColor: colors[tint] }]}>
           <Icon name={icon} size={34} color={text} />

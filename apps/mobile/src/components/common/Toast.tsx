@@ -7,7 +7,9 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, space } from '../../theme/metrics';
 import { AppText } from './AppText';
 
-/** Appears at the top of the screen, where neither the keyboard nor a sheet covers it. */
+/** Clears the action bar and the Editor's counter. */
+const BOTTOM_OFFSET = 128;
+
 export function Toast({ message }: { message: string }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -16,7 +18,7 @@ export function Toast({ message }: { message: string }): ReactNode {
     <Animated.View
       entering={FadeIn}
       exiting={FadeOut}
-      style={[styles.container, { top: insets.top + space.xs }]}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <AppText variant="smallStrong" color="background" numberOfLines={3} style={styles.message}>
         {message}

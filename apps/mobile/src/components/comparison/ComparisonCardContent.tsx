@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatRelativeDate } from '@lineproof/shared/i18n/formatters';
 import type { ComparisonListItem } from '@lineproof/shared/types/records';
 
-import { space } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, space } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { SplitRow } from '../common/SplitRow';
@@ -27,7 +27,7 @@ export function ComparisonCardContent({ item, nowMs }: ComparisonCardContentProp
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {item.title}
         </AppText>
-        <AppText variant="small" color="mutedText" style={styles.date}>
+        <AppText variant="small" color="mutedText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatRelativeDate(item.updatedAt, nowMs, t)}
         </AppText>
       </View>
@@ -57,5 +57,4 @@ export function ComparisonCardContent({ item, nowMs }: ComparisonCardContentProp
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   title: { flex: 1 },
-  date: { maxWidth: '40%', textAlign: 'right' },
 });

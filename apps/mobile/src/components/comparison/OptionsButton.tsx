@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ComparisonOptions } from '@lineproof/shared/types/diff';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { BUTTON_HEIGHT, space } from '../../theme/metrics';
+import { BUTTON_HEIGHT, MAX_BAR_FONT_SCALE, space } from '../../theme/metrics';
 import { getSurfaceStyle } from '../../theme/surfaces';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -29,8 +29,12 @@ export function OptionsButton({ options, onPress }: OptionsButtonProps): ReactNo
     >
       <Icon name="options-outline" color="accent" />
       <View style={styles.labels}>
-        <AppText variant="captionStrong">{caseMode}</AppText>
-        <AppText variant="captionStrong">{whitespaceMode}</AppText>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {caseMode}
+        </AppText>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {whitespaceMode}
+        </AppText>
       </View>
     </Touchable>
   );

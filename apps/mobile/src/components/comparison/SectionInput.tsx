@@ -69,7 +69,7 @@ export function SectionInput({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 64 },
+  frame: { flexGrow: 1, minHeight: 68 },
   // Absolute positioning makes the input scroll instead of growing with its text.
   input: {
     ...StyleSheet.absoluteFill,

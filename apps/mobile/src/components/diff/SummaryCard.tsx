@@ -82,7 +82,14 @@ function Count(props: { sign: string; value: number; label: string; color: Color
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { ...getSurfaceStyle(colors), gap: space.sm, padding: 14, paddingTop: 10 },
+  card: {
+    ...getSurfaceStyle(colors),
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: 14,
+    paddingTop: 10,
+  },
   headline: { maxWidth: '100%' },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, maxWidth: '100%' },
 }));

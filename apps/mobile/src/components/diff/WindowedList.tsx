@@ -128,7 +128,7 @@ export function WindowedList({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  row: { paddingRight: OVERVIEW_STRIP_WIDTH },
+  row: { borderRightWidth: OVERVIEW_STRIP_WIDTH, borderRightColor: colors.track },
   overlay: { pointerEvents: 'box-none' },
   stickyBar: {
     flexDirection: 'row',

@@ -52,7 +52,7 @@ export function IntegrityCard({ snapshot, status, onCopyHash }: IntegrityCardPro
             aria-label={`${t('snapshot.hashLabel')}: ${snapshot.contentHash}`}
             style={styles.hash}
           >
-            {groupHashDigits(snapshot.contentHash)}
+            {snapshot.contentHash.replace(/.{8}(?!$)/g, '$& ')}
           </AppText>
           <IconButton
             icon="copy-outline"
@@ -70,16 +70,16 @@ export function IntegrityCard({ snapshot, status, onCopyHash }: IntegrityCardPro
   );
 }
 
-/** Two lines of four groups of eight digits. */
-function groupHashDigits(hash: string): string {
-  const groups = hash.match(/.{1,8}/g) ?? [];
-  return `${groups.slice(0, 4).join(' ')}\n${groups.slice(4).join(' ')}`;
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { ...getSurfaceStyle(colors), flexGrow: 1, gap: space.sm, padding: 14 },
   mismatch: { borderColor: colors.dangerText },
   hashSection: { paddingTop: 2, borderTopWidth: 1, borderTopColor: colors.border },
-  hashRow: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  hash: { flex: 1, fontSize: 11, lineHeight: 16 },
+  hashRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -space.md,
+  },
+  // Wraps the eight groups of digits into two equal lines.
+  hash: { flex: 1, maxWidth: 250, fontSize: 11, lineHeight: 16 },
 }));

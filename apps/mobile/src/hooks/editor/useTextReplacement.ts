@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { getErrorCode, type ErrorCode } from '@lineproof/shared/errors/LineproofError';
 import type { DraftStore } from '@lineproof/shared/services/createDraftStore';
@@ -59,7 +60,7 @@ export function useTextReplacement(
       if (store.getTitle() === t('comparison.untitled')) {
         store.setTitle(getTitleFromFileName(file.fileName));
       }
-      showToast({ message: t('editor.imported', { fileName: file.fileName }) });
+      AccessibilityInfo.announceForAccessibility(t('editor.imported', { fileName: file.fileName }));
     } catch (error) {
       onError(getErrorCode(error, 'fileUnreadable'));
     } finally {
