@@ -13,6 +13,9 @@ export const MAX_FORM_WIDTH = 600;
 /** Bars keep one row, as the platforms' own bars do, so their text scales less than content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** Above and below each line of a diff or a frozen text. */
+export const LINE_PADDING = 2;
+
 export const MONOSPACE_FONT = 'NotoSansMono_400Regular';
 
 export const textVariants = {

@@ -1,6 +1,6 @@
 import { buildDiffLines } from './buildDiffLines';
 import { createLineKeys } from './createLineKeys';
-import { findChangeBlocks } from './findChangeBlocks';
+import { groupChangedItems } from './groupChangedItems';
 import { findChangedItems } from './findChangedItems';
 import { slideChangeBlocks } from './slideChangeBlocks';
 import { splitLinesInSlices } from './splitLinesInSlices';
@@ -51,7 +51,7 @@ function* computeLineDiff(input: ComparisonInput): SlicedTask<LineDiff | null> {
   const changedItems = yield* scaleProgress(search, 0.1, 0.9);
   if (changedItems === null) return null;
   yield 0.9;
-  const blocks = findChangeBlocks(changedItems);
+  const blocks = groupChangedItems(changedItems);
   const slidBlocks = yield* slideChangeBlocks(blocks, { source: sourceKeys, revised: revisedKeys });
   yield 0.95;
   const lines = yield* buildDiffLines(sourceLines, revisedLines, slidBlocks);

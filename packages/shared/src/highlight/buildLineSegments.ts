@@ -1,5 +1,4 @@
 import { findInvisibleRuns, type InvisibleRun } from './findInvisibleRuns';
-import { getLastItem } from './getLastItem';
 import { createClusterMask, expandToClusters, type ClusterMask } from './graphemes';
 import type { LineSegment, TextSpan } from './types';
 
@@ -63,7 +62,7 @@ function limitSpanCount(spans: readonly TextSpan[]): readonly TextSpan[] {
   for (let maxGap = 1; limitedSpans.length > MAX_SPAN_COUNT; maxGap *= 2) {
     const mergedSpans: TextSpan[] = [];
     for (const { start, end } of limitedSpans) {
-      const previousSpan = getLastItem(mergedSpans);
+      const previousSpan = mergedSpans.at(-1);
       if (previousSpan && start - previousSpan.end <= maxGap) previousSpan.end = end;
       else mergedSpans.push({ start, end });
     }
@@ -79,7 +78,7 @@ function findLabelSpans(text: string, mask: ClusterMask, spans: readonly TextSpa
     for (const run of findInvisibleRuns(text, mask, span)) {
       if (isSpacingBetweenChangedWords(text, span, run)) continue;
       const label = run.count > 1 ? `${run.character.label}×${run.count}` : run.character.label;
-      const previousSpan = getLastItem(labelSpans);
+      const previousSpan = labelSpans.at(-1);
       if (previousSpan && run.start < previousSpan.end) {
         // The run is in the same cluster as the previous one.
         if (++clusterLabelCount <= MAX_LABELS_PER_CLUSTER) previousSpan.label += ` ${label}`;

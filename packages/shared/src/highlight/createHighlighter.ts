@@ -49,12 +49,9 @@ export function createHighlighter(
     return tree;
   }
 
-  function getCachedHighlight(lineIndex: number): LineHighlight | undefined {
-    return lines[lineIndex].type === 'equal' ? NO_HIGHLIGHT : highlights.get(lineIndex);
-  }
-
   function* computeHighlight(lineIndex: number): SlicedTask<LineHighlight> {
-    const cachedHighlight = getCachedHighlight(lineIndex);
+    if (lines[lineIndex].type === 'equal') return NO_HIGHLIGHT;
+    const cachedHighlight = highlights.get(lineIndex);
     if (cachedHighlight) return cachedHighlight;
 
     const changedLines = yield* getChangedLines();
@@ -119,7 +116,7 @@ export function createHighlighter(
     return partnerIndexes;
   }
 
-  return { getCachedHighlight, computeHighlight, pairAllLines };
+  return { computeHighlight, pairAllLines };
 }
 
 function isCanonicallyEqual(text: string, otherText: string, options: ComparisonOptions): boolean {

@@ -1,5 +1,4 @@
 import { describeInvisibleCharacter } from './describeInvisibleCharacter';
-import { getLastItem } from './getLastItem';
 import { findClusterStart, type ClusterMask } from './graphemes';
 import type { InvisibleCharacter, TextSpan } from './types';
 
@@ -32,7 +31,7 @@ export function findInvisibleRuns(text: string, mask: ClusterMask, span: TextSpa
     if (!character) continue;
     if (clusterStart < start && isEmojiPart(text, clusterStart, character)) continue;
 
-    const previousRun = getLastItem(runs);
+    const previousRun = runs.at(-1);
     if (previousRun?.end === start && previousRun.character === character) {
       previousRun.end = end;
       previousRun.count++;

@@ -1,6 +1,5 @@
 import type { LineProfile, TextProfile } from './createLineProfile';
 import type { BreakAnalysis } from './findMovedBreaks';
-import { getLastItem } from './getLastItem';
 import { pairProfiles } from './pairProfiles';
 import { hasBothSides } from './regions';
 import type { LineRange } from './types';
@@ -62,7 +61,7 @@ function splitParagraphs(side: BreakAnalysis, range: LineRange): LineRange[] {
   const paragraphs: LineRange[] = [];
   for (let index = range.startIndex; index < range.endIndex; index++) {
     if (side.profiles[index].text.trim() === '') continue;
-    const paragraph = getLastItem(paragraphs);
+    const paragraph = paragraphs.at(-1);
     if (paragraph && (paragraph.endIndex === index || side.followsMovedBreak[index])) {
       paragraph.endIndex = index + 1;
     } else {

@@ -1,4 +1,3 @@
-import { getLastItem } from './getLastItem';
 import { createFullRegion } from './regions';
 import { slideTokenEdits } from './slideTokenEdits';
 import { sumWeights, type Token } from './tokenizeLine';
@@ -85,7 +84,7 @@ function joinSlidingEdits(
 ): Region[] {
   const joinedEdits: Region[] = [];
   for (const edit of edits) {
-    const previousEdit = getLastItem(joinedEdits);
+    const previousEdit = joinedEdits.at(-1);
     if (previousEdit) {
       const union = uniteEdits(previousEdit, edit);
       const trimmedUnion = trimCommonEnds(sourceKeys, revisedKeys, union);
@@ -110,7 +109,7 @@ function absorbCoincidences(
   for (let edit of edits) {
     let sourceWeight = sumWeights(source, edit.sourceStart, edit.sourceEnd);
     let revisedWeight = sumWeights(revised, edit.revisedStart, edit.revisedEnd);
-    for (let previous = getLastItem(stack); previous; previous = getLastItem(stack)) {
+    for (let previous = stack.at(-1); previous; previous = stack.at(-1)) {
       // Each token weighs at least 1, so a longer run need not be weighed.
       if (edit.sourceStart - previous.edit.sourceEnd > MAX_COINCIDENCE_WEIGHT) break;
       const commonWeight = sumWeights(source, previous.edit.sourceEnd, edit.sourceStart);

@@ -1,5 +1,4 @@
 import { findTokenEdits } from './findTokenEdits';
-import { getLastItem } from './getLastItem';
 import { tokenizeLine, type Token } from './tokenizeLine';
 import type { TextSpan } from './types';
 import { createLineKey } from '../diff/createLineKey';
@@ -69,7 +68,7 @@ function* prepareLine(text: string, options: ComparisonOptions): SlicedTask<Toke
   const contentStart = text.indexOf(contentText);
   // A token can start or end with a space, when that space is part of a grapheme cluster.
   const start = Math.min(contentStart, tokens[0]?.start ?? contentStart);
-  const end = Math.max(contentStart + contentText.length, getLastItem(tokens)?.end ?? 0);
+  const end = Math.max(contentStart + contentText.length, tokens.at(-1)?.end ?? 0);
   return { text, tokens, content: { start, end } };
 }
 

@@ -1,4 +1,3 @@
-import { getLastItem } from './getLastItem';
 import type { Token } from './tokenizeLine';
 import type { Region } from '../diff/types';
 
@@ -17,7 +16,7 @@ export function slideTokenEdits(
   edits.forEach((edit, index) => {
     const { sourceStart, sourceEnd, revisedStart, revisedEnd } = edit;
     // At least one common token stays between two edits.
-    const minShift = (getLastItem(slidEdits)?.sourceEnd ?? -1) + 1 - sourceStart;
+    const minShift = (slidEdits.at(-1)?.sourceEnd ?? -1) + 1 - sourceStart;
     const maxShift = (edits[index + 1]?.sourceStart ?? source.length + 1) - 1 - sourceEnd;
     let shift = 0;
     if (sourceStart === sourceEnd) {

@@ -1,4 +1,3 @@
-import { getLastItem } from './getLastItem';
 import { createClusterMask, findClusterEnd, findClusterStart } from './graphemes';
 import type { LineSegment } from './types';
 
@@ -18,13 +17,13 @@ export function splitSegments(segments: readonly LineSegment[]): LineSegment[][]
     for (; cut !== undefined && cut < offset + text.length; cut = cuts[blocks.length - 1]) {
       if (cut > offset) {
         // The label follows the last part of its segment.
-        getLastItem(blocks)!.push({ ...segment, text: text.slice(0, cut - offset), label: null });
+        blocks.at(-1)!.push({ ...segment, text: text.slice(0, cut - offset), label: null });
       }
       blocks.push([]);
       text = text.slice(cut - offset);
       offset = cut;
     }
-    getLastItem(blocks)!.push({ ...segment, text });
+    blocks.at(-1)!.push({ ...segment, text });
     offset += text.length;
   }
   return blocks;

@@ -32,8 +32,7 @@ export interface LineHighlight {
 
 /** Computes highlights on demand. Its tasks can be interleaved or abandoned. */
 export interface Highlighter {
-  /** Always defined for an equal line. The result for a line is the same object on every call. */
-  getCachedHighlight(lineIndex: number): LineHighlight | undefined;
+  /** The result for a line is the same object on every call. */
   computeHighlight(lineIndex: number): SlicedTask<LineHighlight>;
   /** Returns the `partnerIndex` of every line, with -1 for null. Pairs never cross. */
   pairAllLines(): SlicedTask<Int32Array>;

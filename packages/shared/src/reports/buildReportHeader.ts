@@ -47,7 +47,7 @@ export function buildReportHeader(
     buildField('title', snapshot.title),
     buildField('frozen', formatReportTimestamp(snapshot.frozenAt)),
     buildField('options', options),
-    buildField('summary', describeSummary(summary, t)),
+    buildField('summary', formatSummaryField(summary, t)),
     buildField('lines', summary ? t('report.lines', { ...summary }) : t('report.unreadable')),
     buildField('algorithm', snapshot.algorithmVersion),
     buildField('hash', snapshot.contentHash),
@@ -56,7 +56,7 @@ export function buildReportHeader(
   ];
 }
 
-function describeSummary(summary: Summary | null, t: TFunction): string {
+function formatSummaryField(summary: Summary | null, t: TFunction): string {
   if (summary === null) return t('report.unreadable');
   return t('report.summary', { ...summary, similarity: formatSimilarity(summary, t) });
 }

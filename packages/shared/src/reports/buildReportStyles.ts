@@ -1,22 +1,6 @@
+import { DIFF_COLORS } from '../constants/diffColors';
 import type { DiffPalette } from '../types/settings';
 import { PAGE_LAYOUT } from './pageLayout';
-
-interface ChangeColors {
-  text: string;
-  line: string;
-  word: string;
-}
-
-const CHANGE_COLORS: Record<DiffPalette, Record<'insert' | 'delete', ChangeColors>> = {
-  greenRed: {
-    insert: { text: '#116329', line: '#E6FFEC', word: '#ABF2BC' },
-    delete: { text: '#B42318', line: '#FFEBE9', word: '#FFC8C5' },
-  },
-  blueOrange: {
-    insert: { text: '#0550AE', line: '#E3F1FF', word: '#B6DCFF' },
-    delete: { text: '#953800', line: '#FFF1E5', word: '#FFD3A8' },
-  },
-};
 
 const TEXT_COLOR = '#111827';
 const MUTED_COLOR = '#5B6472';
@@ -59,22 +43,24 @@ ins, del { text-decoration: none; }
 .label { margin: 0 1px; padding: 0 2px; border: 1px solid; border-radius: 2px; background: #FFFFFF; font-size: 8px; white-space: nowrap; }
 .omitted { padding: 3px 0; color: ${MUTED_COLOR}; font-size: 9px; text-align: center; break-inside: avoid; }
 footer { margin-top: 6px; padding-top: 4px; border-top: 1px solid ${BORDER_COLOR}; color: ${MUTED_COLOR}; font-size: 9px; text-align: center; break-before: avoid; }
-${buildChangeStyles('.insert', 'ins', 'solid', CHANGE_COLORS[palette].insert)}
-${buildChangeStyles('.delete', 'del', 'dotted', CHANGE_COLORS[palette].delete)}
+${buildChangeStyles('insert', 'ins', 'solid', palette)}
+${buildChangeStyles('delete', 'del', 'dotted', palette)}
 `;
 }
 
 /** The bold marker and `borderStyle` distinguish the two types in greyscale. */
 function buildChangeStyles(
-  lineSelector: string,
+  type: 'insert' | 'delete',
   wordSelector: string,
   borderStyle: string,
-  colors: ChangeColors,
+  palette: DiffPalette,
 ): string {
+  const colors = DIFF_COLORS[palette].light;
+  const textColor = colors[`${type}Text`];
   return `
-${lineSelector} { background: ${colors.line}; }
-${lineSelector} .gutter, .legend ${lineSelector} { color: ${colors.text}; font-weight: bold; }
-${lineSelector} .text { border-left: 2px ${borderStyle} ${colors.text}; }
-${lineSelector} .label { color: ${colors.text}; }
-${wordSelector} { border-bottom: 1px ${borderStyle} ${colors.text}; background: ${colors.word}; color: ${TEXT_COLOR}; }`;
+.${type} { background: ${colors[`${type}Line`]}; }
+.${type} .gutter, .legend .${type} { color: ${textColor}; font-weight: bold; }
+.${type} .text { border-left: 2px ${borderStyle} ${textColor}; }
+.${type} .label { color: ${textColor}; }
+${wordSelector} { border-bottom: 1px ${borderStyle} ${textColor}; background: ${colors[`${type}Word`]}; color: ${TEXT_COLOR}; }`;
 }

@@ -9,12 +9,12 @@ export interface ImportedFile {
 }
 
 /**
- * Resolves with null when the user cancels the picker. `onFilePicked` is called before reading
+ * Resolves with null when the user cancels the picker. `onFilePicked` is awaited before reading
  * starts. Rejects with the `fileTooLarge`, `fileNotUtf8` or `fileUnreadable` error.
  */
 export async function importTextFile(
   filePicker: FilePicker,
-  onFilePicked?: () => void,
+  onFilePicked?: () => Promise<void>,
 ): Promise<ImportedFile | null> {
   const pickedFile = await filePicker.pickTextFile().catch((error: unknown) => {
     throw new LineproofError('fileUnreadable', 'pickTextFile failed', error);
@@ -22,7 +22,7 @@ export async function importTextFile(
   if (pickedFile === null) return null;
 
   try {
-    onFilePicked?.();
+    await onFilePicked?.();
     return { fileName: pickedFile.name, text: await readTextFile(pickedFile) };
   } finally {
     // A failed deletion must not replace the result. `deleteCachedFiles` removes the copy later.

@@ -4,7 +4,7 @@ import type { RowRange } from './types';
 export const MAX_MOUNTED_ROW_COUNT = 200;
 
 /** The preferred margin of mounted rows on each side of the viewport, in viewport heights. */
-const MARGIN_VIEWPORT_COUNT = 3;
+const MARGIN_VIEWPORT_COUNT = 2;
 /** A margin is reset when it falls below or rises above these multiples of the preferred one. */
 const MIN_MARGIN_RATIO = 0.6;
 const MAX_MARGIN_RATIO = 1.3;
@@ -18,11 +18,11 @@ export function planInitialWindow(
 ): RowRange {
   const maxRowCount = MAX_MOUNTED_ROW_COUNT / 2;
   const afterTargetIndex = Math.min(rowIndex + 1, geometry.bounds.endIndex);
-  const endIndex = geometry.findEndIndex(afterTargetIndex, 1.25 * viewportHeight, maxRowCount - 1);
+  const endIndex = geometry.findEndIndex(afterTargetIndex, viewportHeight, maxRowCount - 1);
   const startIndex = Math.min(
-    geometry.findStartIndex(rowIndex, Math.max(0, inset) + viewportHeight / 4, maxRowCount),
+    geometry.findStartIndex(rowIndex, Math.max(0, inset) + viewportHeight / 8, maxRowCount),
     // Near the end of the list, the rows above the target have to fill the viewport.
-    geometry.findStartIndex(endIndex, 1.5 * viewportHeight, maxRowCount),
+    geometry.findStartIndex(endIndex, 1.25 * viewportHeight, maxRowCount),
   );
   return { startIndex, endIndex };
 }

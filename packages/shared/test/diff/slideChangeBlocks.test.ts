@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { formatRows } from './support';
 import { buildDiffLines } from '../../src/diff/buildDiffLines';
-import { findChangeBlocks } from '../../src/diff/findChangeBlocks';
+import { groupChangedItems } from '../../src/diff/groupChangedItems';
 import { slideChangeBlocks } from '../../src/diff/slideChangeBlocks';
 import { runToCompletion } from '../../src/scheduling/slicedTask';
 
@@ -12,7 +12,7 @@ function slideRows(rows) {
   const revisedRows = rows.filter((row) => row[0] !== '-');
   const source = sourceRows.map((row) => row.slice(1));
   const revised = revisedRows.map((row) => row.slice(1));
-  const blocks = findChangeBlocks({
+  const blocks = groupChangedItems({
     sourceChanged: Uint8Array.from(sourceRows, (row) => row[0] === '-'),
     revisedChanged: Uint8Array.from(revisedRows, (row) => row[0] === '+'),
   });

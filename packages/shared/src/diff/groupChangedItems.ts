@@ -1,7 +1,7 @@
 import type { ChangedItems, Region } from './types';
 
 /** Groups the flags into maximal runs of changes, in order. A match separates any two blocks. */
-export function findChangeBlocks({ sourceChanged, revisedChanged }: ChangedItems): Region[] {
+export function groupChangedItems({ sourceChanged, revisedChanged }: ChangedItems): Region[] {
   const blocks: Region[] = [];
   let sourceEnd = 0;
   let revisedEnd = 0;
