@@ -5,10 +5,11 @@ import type { TaskScheduler } from '@lineproof/shared/scheduling/slicedTask';
 
 import { useDependencies } from '../providers/DependenciesProvider';
 
-/** A shorter task shows no progress sheet, which would only flash. */
-const PROGRESS_DELAY_MS = 250;
-/** Each report renders the screen, which takes time from the task. */
-const MIN_PROGRESS_STEP = 0.02;
+/**
+ * Progress is sampled, because each render takes time from the task. A task that ends within the
+ * first interval shows no progress sheet, which would only flash.
+ */
+const PROGRESS_INTERVAL_MS = 250;
 
 export interface CancellableTask {
   isRunning: boolean;
@@ -22,8 +23,8 @@ export interface CancellableTask {
 export function useCancellableTask(): CancellableTask {
   const { uiScheduler } = useDependencies();
   const isCancelledRef = useRef(false);
-  const [fraction, setFraction] = useState<number | null>(null);
-  const [isProgressDue, setIsProgressDue] = useState(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const [progress, setProgress] = useState<number | null>(null);
 
   const cancel = useCallback(() => {
     isCancelledRef.current = true;
@@ -31,27 +32,28 @@ export function useCancellableTask(): CancellableTask {
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
   async function run<Result>(task: (scheduler: TaskScheduler) => Promise<Result>): Promise<Result> {
+    let fraction = 0;
+    // At 1, an export is waiting for its share sheet to close.
+    const timer = setInterval(
+      () => setProgress(fraction < 1 ? fraction : null),
+      PROGRESS_INTERVAL_MS,
+    );
     isCancelledRef.current = false;
-    let reportedFraction = 0;
-    setFraction(0);
-    const timer = setTimeout(() => setIsProgressDue(true), PROGRESS_DELAY_MS);
+    setIsRunning(true);
     try {
       return await task({
         ...uiScheduler,
         isCancelled: () => isCancelledRef.current,
-        reportProgress(nextFraction) {
-          if (nextFraction < 1 && nextFraction - reportedFraction < MIN_PROGRESS_STEP) return;
-          reportedFraction = nextFraction;
-          setFraction(nextFraction);
+        reportProgress(reportedFraction) {
+          fraction = reportedFraction;
         },
       });
     } finally {
-      clearTimeout(timer);
-      setIsProgressDue(false);
-      setFraction(null);
+      clearInterval(timer);
+      setProgress(null);
+      setIsRunning(false);
     }
   }
 
-  const showsProgress = isProgressDue && fraction !== null && fraction < 1;
-  return { isRunning: fraction !== null, progress: showsProgress ? fraction : null, run, cancel };
+  return { isRunning, progress, run, cancel };
 }

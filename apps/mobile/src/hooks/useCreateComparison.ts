@@ -12,11 +12,8 @@ export function useCreateComparison(): (title: string, input: ComparisonInput) =
   const { comparisons } = useRepositories();
   const { showError } = useDialogs();
 
-  return (title, { sourceText, revisedText, caseMode, whitespaceMode }) =>
-    createComparison(
-      { comparisons, cryptography },
-      { title, sourceText, revisedText, caseMode, whitespaceMode },
-    ).then(
+  return (title, input) =>
+    createComparison({ comparisons, cryptography }, { ...input, title }).then(
       (comparison) => openEditor(comparison.id),
       () => showError('saveFailed'),
     );

@@ -1,4 +1,11 @@
-import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 import type { ComparisonRun, LineLocation } from '@lineproof/shared/types/diff';
 
@@ -24,6 +31,19 @@ export function ComparisonRunProvider({ children }: PropsWithChildren): ReactNod
   return <ComparisonRunContext value={contextValue}>{children}</ComparisonRunContext>;
 }
 
-export function useActiveRun(): ComparisonRunContextValue {
+function useRunContext(): ComparisonRunContextValue {
   return useRequiredContext(ComparisonRunContext, 'ComparisonRunProvider');
+}
+
+/** Returns the function that offers a run to the next Results screen. */
+export function useSendRun(): (activeRun: ActiveRun) => void {
+  return useRunContext().setActiveRun;
+}
+
+/** Takes the offered run on mount, so that its texts are released when the screen closes. */
+export function useReceivedRun(): ActiveRun | null {
+  const { activeRun, setActiveRun } = useRunContext();
+  const [receivedRun] = useState(activeRun);
+  useEffect(() => setActiveRun(null), [setActiveRun]);
+  return receivedRun;
 }

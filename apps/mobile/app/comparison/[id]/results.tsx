@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ import { FreezeSheet } from '../../../src/components/snapshot/FreezeSheet';
 import { useResultsScreen } from '../../../src/hooks/screens/useResultsScreen';
 import { useScreenSize } from '../../../src/hooks/useScreenSize';
 import { goBack, returnToEditor } from '../../../src/navigation/routes';
-import { useActiveRun, type ActiveRun } from '../../../src/providers/ComparisonRunProvider';
+import { useReceivedRun, type ActiveRun } from '../../../src/providers/ComparisonRunProvider';
 import { MAX_BAR_FONT_SCALE, space } from '../../../src/theme/metrics';
 
 export { RenderErrorScreen as ErrorBoundary } from '../../../src/components/common/RenderErrorScreen';
@@ -27,8 +27,7 @@ export { RenderErrorScreen as ErrorBoundary } from '../../../src/components/comm
 export default function ResultsRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  // The screen keeps the run that it opened with, even when a later screen starts another one.
-  const [activeRun] = useState(useActiveRun().activeRun);
+  const activeRun = useReceivedRun();
   if (activeRun?.run.comparisonId === id) return <Results activeRun={activeRun} />;
   return (
     <ScreenLayout>

@@ -33,7 +33,6 @@ export function ScreenLayout({
         behavior="padding"
         // The keyboard covers the bottom inset.
         keyboardVerticalOffset={-bottomInset}
-        enabled={!sheet}
         style={styles.fill}
       >
         <View aria-hidden={Boolean(sheet)} collapsable={false} style={[styles.fill, insetStyle]}>

@@ -1,5 +1,5 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 
 import type { FindMatch, LineHighlight } from '@lineproof/shared/highlight/types';
@@ -7,7 +7,7 @@ import type { DiffLine, Side } from '@lineproof/shared/types/diff';
 
 import type { DiffRowActions } from '../../hooks/diff/useDiffViewer';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MONOSPACE_FONT, space } from '../../theme/metrics';
+import { LINE_PADDING, MONOSPACE_FONT, space } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { LineNumber } from './LineNumber';
@@ -16,7 +16,8 @@ import { LineText } from './LineText';
 const MARKERS = { insert: '+', delete: '−', equal: '\u00a0' } as const;
 const IGNORED_DIFFERENCE_MARKER = '≈';
 
-export interface DiffLineCellProps {
+interface DiffLineCellProps {
+  testID: string;
   line: DiffLine;
   lineIndex: number;
   /** The column, when side by side. Null shows both line numbers. */
@@ -32,13 +33,14 @@ export interface DiffLineCellProps {
   currentMatch: FindMatch | undefined;
   showsLabels: boolean;
   actions: DiffRowActions;
+  /** Passed in, because `useTranslation` would subscribe once for each row. */
+  t: TFunction;
 }
 
 export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps): ReactNode {
   const { line, lineIndex, side, digitCounts, highlight, ignoredSourceText, actions } = props;
-  const { moveTargetIndex, moveTargetLineNo } = props;
+  const { moveTargetIndex, moveTargetLineNo, t } = props;
   const styles = useStyles();
-  const { t } = useTranslation();
 
   const hasIgnoredDifference = ignoredSourceText !== undefined;
   const showsSourceSpelling = side === 'source' && hasIgnoredDifference;
@@ -53,7 +55,7 @@ export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps)
   ].join('. ');
 
   return (
-    <View style={[styles.cell, styles[line.type]]}>
+    <View testID={props.testID} style={[styles.cell, styles[line.type]]}>
       {moveTargetIndex !== undefined && (
         <Pressable
           role="link"
@@ -108,14 +110,14 @@ export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps)
 });
 
 const useStyles = createThemedStyles(({ colors, documentText }) => ({
-  cell: { flexGrow: 1 },
+  cell: { flex: 1, minWidth: 0 },
   insert: { backgroundColor: colors.insertLine },
   delete: { backgroundColor: colors.deleteLine },
   equal: {},
   line: {
     flexDirection: 'row',
     flexGrow: 1,
-    paddingVertical: 2,
+    paddingVertical: LINE_PADDING,
     paddingLeft: 2,
     paddingRight: space.sm,
   },

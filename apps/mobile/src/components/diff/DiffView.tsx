@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { buildOverviewMarks } from '@lineproof/shared/highlight/buildOverviewMarks';
-import { SIDES, type DiffLine, type Side } from '@lineproof/shared/types/diff';
+import { SIDES } from '@lineproof/shared/types/diff';
 
 import type { DiffViewer } from '../../hooks/diff/useDiffViewer';
-import { useSettings } from '../../providers/SettingsProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { space } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { StatusMessage } from '../common/StatusMessage';
-import { DiffRowView } from './DiffRowView';
 import { FilterChips } from './FilterChips';
 import { OVERVIEW_STRIP_WIDTH } from './OverviewStrip';
+import { useDiffRowRenderer } from './useDiffRowRenderer';
 import { WindowedList } from './WindowedList';
 
 const MAX_OVERVIEW_MARK_COUNT = 120;
@@ -36,10 +35,9 @@ export function DiffView({
 }: DiffViewProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { showsCharacterLabels } = useSettings().settings;
   const { lines, blocks } = viewer.analysis;
   const { rows } = viewer.rowWindow;
-  const digitCounts = useMemo(() => countLineNumberDigits(lines), [lines]);
+  const renderRow = useDiffRowRenderer(viewer);
   const overviewMarks = useMemo(
     () => buildOverviewMarks(lines, blocks, rows, MAX_OVERVIEW_MARK_COUNT),
     [lines, blocks, rows],
@@ -98,14 +96,7 @@ export function DiffView({
         stickyBar={renderFilters(space.xs)}
         overviewMarks={overviewMarks}
         bottomPadding={bottomPadding}
-        renderRow={(rowIndex) => (
-          <DiffRowView
-            viewer={viewer}
-            rowIndex={rowIndex}
-            digitCounts={digitCounts}
-            showsLabels={showsCharacterLabels}
-          />
-        )}
+        renderRow={renderRow}
       />
     </>
   );
@@ -132,15 +123,6 @@ function EmptyDiffMessage({ viewer }: { viewer: DiffViewer }): ReactNode {
       />
     </StatusMessage>
   );
-}
-
-function countLineNumberDigits(lines: DiffLine[]): Record<Side, number> {
-  const lastSourceLine = lines.findLast((line) => line.sourceLineNo !== null);
-  const lastRevisedLine = lines.findLast((line) => line.revisedLineNo !== null);
-  return {
-    source: String(lastSourceLine?.sourceLineNo ?? 0).length,
-    revised: String(lastRevisedLine?.revisedLineNo ?? 0).length,
-  };
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

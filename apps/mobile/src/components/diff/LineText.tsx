@@ -83,6 +83,6 @@ const useStyles = createThemedStyles(({ colors, documentText }) => ({
     backgroundColor: colors.mutedText,
     color: colors.background,
     fontFamily: MONOSPACE_FONT,
-    fontSize: Math.round(documentText.fontSize * 0.72),
+    fontSize: Math.round(documentText.fontSize * 0.78),
   },
 }));

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { HEADER_INDEX, type RowSource } from '@lineproof/shared/viewport/types';
 
 import { useLineHeightEstimator } from '../../hooks/diff/useLineHeightEstimator';
 import { useRowWindow } from '../../hooks/diff/useRowWindow';
-import { space } from '../../theme/metrics';
+import { LINE_PADDING, space } from '../../theme/metrics';
 import { StatusMessage } from '../common/StatusMessage';
 import { LineNumber } from '../diff/LineNumber';
 import { LineText } from '../diff/LineText';
@@ -35,6 +35,12 @@ export function FrozenTextView({ text, header, stickyBar }: FrozenTextViewProps)
     [lines, estimateLineHeight],
   );
   const rowWindow = useRowWindow(rows, { lineIndex: HEADER_INDEX, inset: 0 });
+  const renderRow = useCallback(
+    (index: number) => (
+      <FrozenLine text={lines[index]} lineNo={index + 1} digitCount={String(lines.length).length} />
+    ),
+    [lines],
+  );
 
   if (lines.length === 0) {
     return (
@@ -44,15 +50,12 @@ export function FrozenTextView({ text, header, stickyBar }: FrozenTextViewProps)
       </ScrollView>
     );
   }
-  const digitCount = String(lines.length).length;
   return (
     <WindowedList
       rowWindow={rowWindow}
       header={header}
       stickyBar={stickyBar}
-      renderRow={(index) => (
-        <FrozenLine text={lines[index]} lineNo={index + 1} digitCount={digitCount} />
-      )}
+      renderRow={renderRow}
     />
   );
 }
@@ -63,7 +66,7 @@ interface FrozenLineProps {
   digitCount: number;
 }
 
-const FrozenLine = memo(function FrozenLine({ text, lineNo, digitCount }: FrozenLineProps) {
+function FrozenLine({ text, lineNo, digitCount }: FrozenLineProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -75,8 +78,14 @@ const FrozenLine = memo(function FrozenLine({ text, lineNo, digitCount }: Frozen
       <LineText isSelectable text={text} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.sm, paddingVertical: 2 },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: LINE_PADDING,
+  },
 });

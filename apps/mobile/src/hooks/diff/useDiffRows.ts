@@ -5,6 +5,7 @@ import type { DiffFilter, DiffRowModel, LineRange } from '@lineproof/shared/high
 import type { RowSource } from '@lineproof/shared/viewport/types';
 
 import { useSettings } from '../../providers/SettingsProvider';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { useScreenSize } from '../useScreenSize';
 import { useSlicedTask } from '../useSlicedTask';
 import type { DiffAnalysis } from './useDiffAnalysis';
@@ -37,8 +38,8 @@ export function useDiffRows(
       isSideBySide,
       hasHeader,
       estimateRowHeight(rowIndex) {
-        const isOmitted = model.getRow(rowIndex).kind === 'omitted';
-        return estimateLineHeight(isOmitted ? '' : lines[model.getLineIndex(rowIndex)].text);
+        if (model.getRow(rowIndex).kind === 'omitted') return MIN_TARGET_SIZE;
+        return estimateLineHeight(lines[model.getLineIndex(rowIndex)].text);
       },
     };
   }, [

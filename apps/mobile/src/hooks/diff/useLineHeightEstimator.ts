@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { LINE_PADDING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/useAppTheme';
 
 /** In ems. Narrower than the real average, so that the estimate does not exceed the real height. */
@@ -13,7 +14,7 @@ export function useLineHeightEstimator(): (text: string) => number {
   return useCallback(
     (text) => {
       const textWidth = text.length * CHARACTER_WIDTH * fontSize * fontScale;
-      return Math.max(1, Math.ceil(textWidth / width)) * lineHeight * fontScale;
+      return Math.max(1, Math.ceil(textWidth / width)) * lineHeight * fontScale + 2 * LINE_PADDING;
     },
     [width, fontScale, fontSize, lineHeight],
   );

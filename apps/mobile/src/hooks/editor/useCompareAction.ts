@@ -7,7 +7,7 @@ import { getTotalMetrics } from '@lineproof/shared/text/sectionedText';
 import type { LineLocation } from '@lineproof/shared/types/diff';
 
 import { openResults } from '../../navigation/routes';
-import { useActiveRun } from '../../providers/ComparisonRunProvider';
+import { useSendRun } from '../../providers/ComparisonRunProvider';
 import { useToast } from '../../providers/ToastProvider';
 import { useCancellableTask, type CancellableTask } from '../useCancellableTask';
 import { useDialogs } from '../useDialogs';
@@ -27,7 +27,7 @@ export function useCompareAction({
   onTooLarge,
 }: CompareActionParameters): { task: CancellableTask; compare(): Promise<void> } {
   const { requestConfirmation } = useDialogs();
-  const { setActiveRun } = useActiveRun();
+  const sendRun = useSendRun();
   const { t } = useTranslation();
   const showToast = useToast();
   const task = useCancellableTask();
@@ -61,7 +61,7 @@ export function useCompareAction({
 
     const { lines, summary } = outcome;
     void store.saveSummary(summary, inputVersion);
-    setActiveRun({
+    sendRun({
       run: { comparisonId, title: store.getTitle(), input, lines, summary },
       showLineInEditor: showLine,
     });

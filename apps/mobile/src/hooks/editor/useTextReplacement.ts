@@ -26,7 +26,7 @@ export function useTextReplacement(
   store: DraftStore,
   onError: (code: ErrorCode) => void,
 ): TextReplacement {
-  const { filePicker, clipboard } = useDependencies();
+  const { filePicker, clipboard, uiScheduler } = useDependencies();
   const { requestConfirmation } = useDialogs();
   const { t } = useTranslation();
   const showToast = useToast();
@@ -51,11 +51,17 @@ export function useTextReplacement(
     return isAllowed;
   }
 
+  /** Reading and decoding block the thread, so the busy state has to render before them. */
+  function showBusyState(): Promise<void> {
+    setIsImporting(true);
+    return uiScheduler.yieldToUi();
+  }
+
   async function importFile(side: Side): Promise<void> {
     // Android stops timers while the picker is open, and may end the process.
     await store.flush();
     try {
-      const file = await importTextFile(filePicker, () => setIsImporting(true));
+      const file = await importTextFile(filePicker, showBusyState);
       if (!file || !(await replaceAfterConfirmation(side, file.text))) return;
       if (store.getTitle() === t('comparison.untitled')) {
         store.setTitle(getTitleFromFileName(file.fileName));
