@@ -52,7 +52,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/test/**', 'dev/e2e/**'],
+    ignores: ['**/test/**', 'dev/e2e/**', 'dev/bench/screens/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
