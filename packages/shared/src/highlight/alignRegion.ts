@@ -3,7 +3,8 @@ import { createWorkMeter } from './createWorkMeter';
 import { findMovedBreaks } from './findMovedBreaks';
 import { findReflowedParagraphs } from './findReflowedParagraphs';
 import { pairProfiles, type ProfilePair } from './pairProfiles';
-import { createFullRegion, hasBothSides, listRegionsBetweenPairs } from './regions';
+import { hasBothSides, listRegionsBetweenPairs } from './regions';
+import { createWholeRegion } from '../diff/regions';
 import type { Region } from '../diff/types';
 import type { SlicedTask } from '../scheduling/slicedTask';
 
@@ -42,9 +43,9 @@ export function* alignRegion(
       !source.isReflowed[sourceIndex] &&
       !revised.isReflowed[revisedIndex],
   );
-  const fullRegion = createFullRegion(sourceProfiles.length, revisedProfiles.length);
+  const wholeRegion = createWholeRegion(sourceProfiles, revisedProfiles);
   const reflowedRegions: Region[] = [];
-  for (const gap of listRegionsBetweenPairs(fullRegion, anchors).filter(hasBothSides)) {
+  for (const gap of listRegionsBetweenPairs(wholeRegion, anchors).filter(hasBothSides)) {
     const paragraphs = yield* findReflowedParagraphs(source, revised, gap);
     if (paragraphs === null) continue;
     reflowedRegions.push(...paragraphs);

@@ -3,8 +3,8 @@ import { findMovedLines } from './findMovedLines';
 import { createWorkMeter } from './createWorkMeter';
 import type { DiffAnnotations, LineEnding } from './types';
 import { createLineKey } from '../diff/createLineKey';
+import { splitLinesInSlices } from '../diff/splitLinesInSlices';
 import type { SlicedTask } from '../scheduling/slicedTask';
-import { splitLines } from '../text/splitLines';
 import type { ComparisonInput, DiffLine } from '../types/diff';
 
 const CHUNK_LENGTH = 65_536;
@@ -37,11 +37,8 @@ function* findIgnoredDifferences(
   if (input.caseMode === 'sensitive' && input.whitespaceMode === 'exact') {
     return sourceTextsByLineIndex;
   }
-  const sourceLines: string[] = [];
-  for (const chunk of splitIntoChunks(input.sourceText)) {
-    for (const line of splitLines(chunk)) sourceLines.push(line);
-    yield;
-  }
+  const sourceLines = yield* splitLinesInSlices(input.sourceText);
+  yield;
   const recordWork = createWorkMeter();
   for (let lineIndex = 0; lineIndex < lines.length; lineIndex++) {
     const { type, sourceLineNo, text } = lines[lineIndex];

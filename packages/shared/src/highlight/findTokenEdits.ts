@@ -1,10 +1,11 @@
-import { createFullRegion } from './regions';
 import { slideTokenEdits } from './slideTokenEdits';
 import { sumWeights, type Token } from './tokenizeLine';
 import { createLineKey } from '../diff/createLineKey';
 import { findChangedItems } from '../diff/findChangedItems';
+import { groupChangedItems } from '../diff/groupChangedItems';
+import { createWholeRegion } from '../diff/regions';
 import { trimCommonEnds } from '../diff/trimCommonEnds';
-import type { ChangedItems, Region } from '../diff/types';
+import type { Region } from '../diff/types';
 import type { SlicedTask } from '../scheduling/slicedTask';
 import type { ComparisonOptions } from '../types/diff';
 
@@ -30,11 +31,11 @@ export function* findTokenEdits(
   const sourceKeys = yield* createTokenKeys(source, options);
   const revisedKeys = yield* createTokenKeys(revised, options);
   const changedItems = yield* findChangedItems(sourceKeys, revisedKeys, MAX_TOKEN_EDIT_DISTANCE);
-  const fullRegion = createFullRegion(source.length, revised.length);
+  const wholeRegion = createWholeRegion(source, revised);
   yield;
   const minimalEdits = changedItems
-    ? collectEdits(changedItems)
-    : [trimCommonEnds(sourceKeys, revisedKeys, fullRegion)];
+    ? groupChangedItems(changedItems)
+    : [trimCommonEnds(sourceKeys, revisedKeys, wholeRegion)];
   const joinedEdits = joinSlidingEdits(minimalEdits, sourceKeys, revisedKeys);
   yield;
   const edits = absorbCoincidences(joinedEdits, source, revised);
@@ -53,24 +54,6 @@ function* createTokenKeys(
     if (keys.length % KEYS_PER_YIELD === 0) yield;
   }
   return keys;
-}
-
-function collectEdits({ sourceChanged, revisedChanged }: ChangedItems): Region[] {
-  const edits: Region[] = [];
-  let sourceEnd = 0;
-  let revisedEnd = 0;
-  while (sourceEnd < sourceChanged.length || revisedEnd < revisedChanged.length) {
-    const sourceStart = sourceEnd;
-    const revisedStart = revisedEnd;
-    while (sourceChanged[sourceEnd] === 1) sourceEnd++;
-    while (revisedChanged[revisedEnd] === 1) revisedEnd++;
-    if (sourceEnd > sourceStart || revisedEnd > revisedStart) {
-      edits.push({ sourceStart, sourceEnd, revisedStart, revisedEnd });
-    }
-    sourceEnd++;
-    revisedEnd++;
-  }
-  return edits;
 }
 
 /**

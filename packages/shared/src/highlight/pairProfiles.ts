@@ -1,6 +1,7 @@
 import type { TextProfile } from './createLineProfile';
 import { createWorkMeter } from './createWorkMeter';
-import { createFullRegion, listRegionsBetweenPairs } from './regions';
+import { listRegionsBetweenPairs } from './regions';
+import { createWholeRegion } from '../diff/regions';
 import type { SlicedTask } from '../scheduling/slicedTask';
 
 /** Indexes into the profile arrays. */
@@ -30,7 +31,7 @@ export function* pairProfiles(
   const closePairs = findBestPairs(similarities, source.length, revised.length);
 
   const pairs: ProfilePair[] = [];
-  const gaps = listRegionsBetweenPairs(createFullRegion(source.length, revised.length), closePairs);
+  const gaps = listRegionsBetweenPairs(createWholeRegion(source, revised), closePairs);
   gaps.forEach((gap, gapIndex) => {
     const sourceIndexes = listNonBlankIndexes(source, gap.sourceStart, gap.sourceEnd);
     const revisedIndexes = listNonBlankIndexes(revised, gap.revisedStart, gap.revisedEnd);

@@ -33,7 +33,3 @@ export function listRegionsBetweenPairs(
   regions.push({ ...region, sourceStart, revisedStart });
   return regions;
 }
-
-export function createFullRegion(sourceCount: number, revisedCount: number): Region {
-  return { sourceStart: 0, sourceEnd: sourceCount, revisedStart: 0, revisedEnd: revisedCount };
-}
