@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
 
 import { getErrorCode } from '@lineproof/shared/errors/LineproofError';
 
@@ -18,7 +18,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppStack(): ReactNode {
   const startup = useAppStartup();
-  const { colors } = useAppTheme();
+  const { colors, scheme } = useAppTheme();
+  // The navigators draw this background behind each screen and during transitions.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
 
   if (startup.status === 'loading') return <ScreenLayout />;
   if (startup.status === 'failed') {
@@ -36,12 +41,9 @@ export default function AppStack(): ReactNode {
     <RepositoriesProvider value={startup.value}>
       <ComparisonRunProvider>
         <ToastProvider>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.background },
-            }}
-          />
+          <ThemeProvider value={navigationTheme}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ThemeProvider>
         </ToastProvider>
       </ComparisonRunProvider>
     </RepositoriesProvider>

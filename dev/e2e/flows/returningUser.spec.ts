@@ -28,3 +28,16 @@ test('the link from a snapshot returns to the Editor that is already open', asyn
   await app.tapButton('Back');
   await expect(app.getCard('Price list')).toBeVisible();
 });
+
+test('a swipe with the mouse reveals Delete without opening the comparison', async ({
+  app,
+  page,
+}) => {
+  const { x, y, width } = await app.getCard('Contract v2').boundingBox();
+  await page.mouse.move(x + width - 20, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 140, y + 40, { steps: 12 });
+  await page.mouse.up();
+  await app.getButton('Delete').click();
+  await expect(app.getDialog()).toContainText('Delete “Contract v2”?');
+});

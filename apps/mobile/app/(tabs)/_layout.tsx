@@ -22,7 +22,6 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
-        sceneStyle: { backgroundColor: colors.background },
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarAllowFontScaling: false,

@@ -1,8 +1,9 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { buildOverviewMarks } from '@lineproof/shared/highlight/buildOverviewMarks';
+import type { DiffRowModel } from '@lineproof/shared/highlight/types';
 import { SIDES } from '@lineproof/shared/types/diff';
 
 import type { DiffViewer } from '../../hooks/diff/useDiffViewer';
@@ -38,9 +39,12 @@ export function DiffView({
   const { lines, blocks } = viewer.analysis;
   const { rows } = viewer.rowWindow;
   const renderRow = useDiffRowRenderer(viewer);
+  // The rows appear first, and their marks in a later render.
+  const markedRows = useDeferredValue<DiffRowModel | null>(rows, null);
   const overviewMarks = useMemo(
-    () => buildOverviewMarks(lines, blocks, rows, MAX_OVERVIEW_MARK_COUNT),
-    [lines, blocks, rows],
+    () =>
+      markedRows ? buildOverviewMarks(lines, blocks, markedRows, MAX_OVERVIEW_MARK_COUNT) : [],
+    [lines, blocks, markedRows],
   );
 
   function renderFilters(horizontalPadding: number): ReactNode {

@@ -35,6 +35,7 @@ export function SwipeableCard({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
@@ -57,7 +58,8 @@ export function SwipeableCard({
       <Touchable
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDelete}
-        onPress={onPress}
+        // While the card is swiped, a tap closes it.
+        onPress={() => !isOpen && onPress()}
         style={styles.card}
       >
         {children}
