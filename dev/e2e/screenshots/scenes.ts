@@ -199,6 +199,8 @@ export const scenes = {
     await app.selectTab(t('sides.source'));
     await capture('snapshot-source');
     await app.selectTab(t('snapshot.tabs.diff'));
+    // On a short screen, the stepper appears once diff lines have scrolled into view.
+    await app.page.getByTestId('diff-row').nth(3).scrollIntoViewIfNeeded();
     await app.tapButton(t('diff.jumpToNextChange'));
     await capture('snapshot-scrolled');
     await app.tapButton(t('common.moreActions'));

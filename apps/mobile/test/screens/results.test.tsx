@@ -101,6 +101,11 @@ test('a line-ending difference is reported', async () => {
   expect(screen.getByText('Line endings differ: CRLF in Source, LF in Revised')).toBeOnTheScreen();
 });
 
+test('a block whose lines were only joined says so', async () => {
+  await launchResults({ sourceText: 'due in\n30 days', revisedText: 'due in 30 days' });
+  expect(screen.getByText('Same words, different line breaks')).toBeOnTheScreen();
+});
+
 test('ignored differences are counted', async () => {
   await launchResults({ caseMode: 'insensitive' });
   expect(screen.getByText('1 equal line differs in case or spacing')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { findChangeBlocks } from './findChangeBlocks';
 import { findMovedLines } from './findMovedLines';
+import { findRewrappedBlocks } from './findRewrappedBlocks';
 import { createWorkMeter } from './createWorkMeter';
 import type { DiffAnnotations, LineEnding } from './types';
 import { createLineKey } from '../diff/createLineKey';
@@ -19,11 +20,13 @@ export function* annotateDiff(
   const movesByLineIndex = yield* findMovedLines(lines, blocks, input);
   yield;
   const ignoredSourceTextsByLineIndex = yield* findIgnoredDifferences(input, lines);
+  const rewrappedLineIndexes = yield* findRewrappedBlocks(lines, blocks, input);
   const source = yield* detectLineEnding(input.sourceText);
   const revised = yield* detectLineEnding(input.revisedText);
   return {
     movesByLineIndex,
     ignoredSourceTextsByLineIndex,
+    rewrappedLineIndexes,
     lineEndingDifference: source && revised && source !== revised ? { source, revised } : null,
     finalNewlineSide: findFinalNewlineSide(input),
   };

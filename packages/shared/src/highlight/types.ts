@@ -70,6 +70,8 @@ export interface DiffAnnotations {
   movesByLineIndex: Map<number, LineMove>;
   /** The source spelling of each equal line that matches only under the options. */
   ignoredSourceTextsByLineIndex: Map<number, string>;
+  /** The last line of each block in which only the line breaks moved. */
+  rewrappedLineIndexes: Set<number>;
   lineEndingDifference: { source: LineEnding; revised: LineEnding } | null;
   /** The only side that ends with a line break, when both sides are non-empty. */
   finalNewlineSide: 'source' | 'revised' | null;

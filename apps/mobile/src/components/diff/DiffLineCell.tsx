@@ -26,6 +26,7 @@ interface DiffLineCellProps {
   highlight: LineHighlight | undefined;
   /** The source spelling of an equal line that matches only under the options. */
   ignoredSourceText: string | undefined;
+  endsRewrappedBlock: boolean;
   /** The other end of the move that this line begins. */
   moveTargetIndex: number | undefined;
   moveTargetLineNo: number | undefined;
@@ -45,6 +46,7 @@ export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps)
   const hasIgnoredDifference = ignoredSourceText !== undefined;
   const showsSourceSpelling = side === 'source' && hasIgnoredDifference;
   const text = showsSourceSpelling ? ignoredSourceText : line.text;
+  const isCompositionNoted = highlight?.differsOnlyInComposition && line.type === 'insert';
   const accessibilityLabel = [
     t(`diff.line.${line.type}`, {
       sourceLineNo: line.sourceLineNo,
@@ -100,9 +102,9 @@ export const DiffLineCell = memo(function DiffLineCell(props: DiffLineCellProps)
           showsLabels={props.showsLabels}
         />
       </Pressable>
-      {highlight?.differsOnlyInComposition && line.type === 'insert' && (
+      {(props.endsRewrappedBlock || isCompositionNoted) && (
         <AppText variant="caption" color="warningText" style={styles.note}>
-          {t('diff.compositionOnly')}
+          {t(props.endsRewrappedBlock ? 'diff.rewrapped' : 'diff.compositionOnly')}
         </AppText>
       )}
     </View>

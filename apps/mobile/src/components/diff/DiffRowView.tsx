@@ -56,6 +56,7 @@ export function DiffRowView({
         digitCounts={content.digitCounts}
         highlight={content.highlights.get(lineIndex)}
         ignoredSourceText={analysis.annotations?.ignoredSourceTextsByLineIndex.get(lineIndex)}
+        endsRewrappedBlock={analysis.annotations?.rewrappedLineIndexes.has(lineIndex) ?? false}
         moveTargetIndex={moveTargetIndex}
         moveTargetLineNo={moveTarget?.revisedLineNo ?? moveTarget?.sourceLineNo ?? undefined}
         matches={content.matchesByLineIndex.get(lineIndex)}
