@@ -31,6 +31,12 @@ test('shows no empty state while the list loads', async () => {
   expect(screen.queryByText('No comparisons yet')).toBeNull();
 });
 
+test('the empty state is gone before the user returns from the first comparison', async () => {
+  await launchApp();
+  await press('New');
+  expect(screen.queryByText('No comparisons yet', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a failed load can be retried', async () => {
   await storeComparison();
   jest.spyOn(app.repositories.comparisons, 'list').mockRejectedValueOnce(new Error('SQLITE_IOERR'));

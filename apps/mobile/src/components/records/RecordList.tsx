@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
@@ -37,7 +38,9 @@ export function RecordList<Item extends { id: string }>({
 
   if (status === 'loading') return <LoadingIndicator />;
   if (status === 'failed') return <ErrorPage code="loadFailed" onRetry={list.reload} />;
-  if (items.length === 0 && appliedQuery === '') return emptyPage;
+  if (items.length === 0 && appliedQuery === '') {
+    return <EmptyList onReload={list.reload}>{emptyPage}</EmptyList>;
+  }
   if (items.length === 0) {
     return (
       <StatusPage
@@ -77,6 +80,13 @@ export function RecordList<Item extends { id: string }>({
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** Reloads at each navigation, so that the empty state is gone before the user returns to it. */
+function EmptyList({ onReload, children }: PropsWithChildren<{ onReload(): void }>): ReactNode {
+  const pathname = usePathname();
+  useEffect(() => onReload(), [onReload, pathname]);
+  return children;
 }
 
 function ResultCount({ count }: { count: number }): ReactNode {
