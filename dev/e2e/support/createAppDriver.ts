@@ -79,6 +79,8 @@ export function createAppDriver(page: Page, t) {
         ],
       });
     }
+    // A release at speed starts a fling, and Chromium spends the next tap on stopping it.
+    await page.waitForTimeout(300);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
