@@ -87,26 +87,22 @@ export function OverviewStrip({
       >
         <Marks marks={marks} />
       </View>
-      {visibleCount < rowCount && (
-        <>
-          <View style={[styles.indicator, { top: indicatorTop, height: indicatorHeight }]} />
-          <View
-            accessible
-            role="slider"
-            aria-label={t('diff.overview')}
-            aria-valuemin={1}
-            aria-valuemax={rowCount}
-            aria-valuenow={startIndex + 1}
-            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-              selectRow(startIndex + (actionName === 'increment' ? visibleCount : -visibleCount))
-            }
-            style={[styles.handle, { top: handleTop, height: handleHeight }]}
-            onResponderGrant={(event) => startDrag(event, startIndex)}
-            {...responderProps}
-          />
-        </>
-      )}
+      <View style={[styles.indicator, { top: indicatorTop, height: indicatorHeight }]} />
+      <View
+        accessible
+        role="slider"
+        aria-label={t('diff.overview')}
+        aria-valuemin={1}
+        aria-valuemax={rowCount}
+        aria-valuenow={startIndex + 1}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          selectRow(startIndex + (actionName === 'increment' ? visibleCount : -visibleCount))
+        }
+        style={[styles.handle, { top: handleTop, height: handleHeight }]}
+        onResponderGrant={(event) => startDrag(event, startIndex)}
+        {...responderProps}
+      />
     </View>
   );
 }

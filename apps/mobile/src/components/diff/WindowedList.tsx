@@ -38,6 +38,7 @@ export function WindowedList({
   const styles = useStyles();
   const { t } = useTranslation();
   const isHeaderVisible = visibleRange.startIndex === HEADER_INDEX;
+  const hasHiddenRows = visibleRange.endIndex - visibleRange.startIndex < rows.rowCount;
   const hasStickyBar = rows.hasHeader && !isHeaderVisible;
 
   return (
@@ -67,7 +68,7 @@ export function WindowedList({
             <View style={styles.fill}>{stickyBar}</View>
           </View>
         )}
-        {!isHeaderVisible && (
+        {!isHeaderVisible && hasHiddenRows && (
           <OverviewStrip
             marks={overviewMarks}
             rowCount={rows.rowCount}
