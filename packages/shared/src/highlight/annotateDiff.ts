@@ -1,11 +1,11 @@
-import { findChangeBlocks } from './findChangeBlocks';
 import { findMovedLines } from './findMovedLines';
 import { findRewrappedBlocks } from './findRewrappedBlocks';
 import { createWorkMeter } from './createWorkMeter';
-import type { DiffAnnotations, LineEnding } from './types';
+import type { ChangeBlock, DiffAnnotations, LineEnding } from './types';
 import { createLineKey } from '../diff/createLineKey';
 import { splitLinesInSlices } from '../diff/splitLinesInSlices';
 import type { SlicedTask } from '../scheduling/slicedTask';
+import { endsWithLineBreak } from '../text/splitLines';
 import type { ComparisonInput, DiffLine } from '../types/diff';
 
 const CHUNK_LENGTH = 65_536;
@@ -14,9 +14,8 @@ const CHUNK_LENGTH = 65_536;
 export function* annotateDiff(
   input: ComparisonInput,
   lines: readonly DiffLine[],
+  blocks: readonly ChangeBlock[],
 ): SlicedTask<DiffAnnotations> {
-  const blocks = findChangeBlocks(lines);
-  yield;
   const movesByLineIndex = yield* findMovedLines(lines, blocks, input);
   yield;
   const ignoredSourceTextsByLineIndex = yield* findIgnoredDifferences(input, lines);
@@ -91,8 +90,4 @@ function findFinalNewlineSide(input: ComparisonInput): DiffAnnotations['finalNew
   if (sourceText === '' || revisedText === '') return null;
   if (endsWithLineBreak(sourceText) === endsWithLineBreak(revisedText)) return null;
   return endsWithLineBreak(sourceText) ? 'source' : 'revised';
-}
-
-function endsWithLineBreak(text: string): boolean {
-  return text.endsWith('\n') || text.endsWith('\r');
 }

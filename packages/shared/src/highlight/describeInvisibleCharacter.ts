@@ -1,4 +1,5 @@
 import type { InvisibleCharacter } from './types';
+import { formatCodePoint } from '../text/characters';
 
 type NameKey = InvisibleCharacter['nameKey'];
 
@@ -68,7 +69,7 @@ const CHARACTER_RANGES: [first: number, last: number, nameKey: NameKey, label?: 
 const charactersByCodePoint = new Map<number, InvisibleCharacter>();
 for (const [first, last, nameKey, label] of CHARACTER_RANGES) {
   for (let codePoint = first; codePoint <= last; codePoint++) {
-    const codePointLabel = `U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}`;
+    const codePointLabel = formatCodePoint(codePoint);
     charactersByCodePoint.set(codePoint, { label: label ?? codePointLabel, nameKey, codePoint });
   }
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatSimilarity } from '../i18n/formatters';
+import { formatCodePoint } from '../text/characters';
 import type { Summary } from '../types/diff';
 import { formatReportTimestamp } from './timestamps';
 import type { ReportContent } from './types';
@@ -63,8 +64,8 @@ function formatSummaryField(summary: Summary | null, t: TFunction): string {
 
 /** Replaces, for example, a right-to-left override with `<U+202E>`. */
 function escapeControlCharacters(text: string): string {
-  return text.replace(CONTROL_CHARACTER_PATTERN, (character) => {
-    const hexDigits = character.charCodeAt(0).toString(16).toUpperCase();
-    return `<U+${hexDigits.padStart(4, '0')}>`;
-  });
+  return text.replace(
+    CONTROL_CHARACTER_PATTERN,
+    (character) => `<${formatCodePoint(character.charCodeAt(0))}>`,
+  );
 }

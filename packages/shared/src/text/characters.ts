@@ -17,3 +17,8 @@ export function truncateCharacters(text: string, maxCharacterCount: number): str
 export function isInsideSurrogatePair(text: string, offset: number): boolean {
   return offset > 0 && (text.codePointAt(offset - 1) ?? 0) > 0xffff;
 }
+
+/** The standard notation, such as `U+00A0`. */
+export function formatCodePoint(codePoint: number): string {
+  return `U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}`;
+}

@@ -1,6 +1,6 @@
 import { MAX_LINE_CHARACTER_COUNT } from '../constants/limits';
 import { countCharacters } from './characters';
-import { splitLines } from './splitLines';
+import { endsWithLineBreak, splitLines } from './splitLines';
 
 export interface TextMetrics {
   /** In UTF-8. */
@@ -17,7 +17,7 @@ export interface TextMetrics {
 
 export function measureText(text: string): TextMetrics {
   const lines = splitLines(text);
-  const isLastLineOpen = text !== '' && !text.endsWith('\n') && !text.endsWith('\r');
+  const isLastLineOpen = text !== '' && !endsWithLineBreak(text);
   const longLineIndex = lines.findIndex(
     // A line has at most as many code points as code units, so most lines need no count.
     (line) =>

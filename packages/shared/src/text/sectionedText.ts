@@ -1,5 +1,6 @@
 import { concatenateMetrics, measureText, type TextMetrics } from './measureText';
 import { findLineStart, findSectionEnd, findSectionStart } from './sectionBounds';
+import { endsWithLineBreak } from './splitLines';
 
 /** A native text input lags on longer values, so a larger text is edited one section at a time. */
 export const MAX_UNSECTIONED_BYTE_COUNT = 30 * 1024;
@@ -94,5 +95,5 @@ function removeLeadingLineBreak(text: string): string {
 
 function removeTrailingLineBreak(text: string): string {
   if (text.endsWith('\r\n')) return text.slice(0, -2);
-  return text.endsWith('\n') || text.endsWith('\r') ? text.slice(0, -1) : text;
+  return endsWithLineBreak(text) ? text.slice(0, -1) : text;
 }

@@ -16,6 +16,10 @@ export function countLines(text: string): number {
   return lineCount;
 }
 
+export function endsWithLineBreak(text: string): boolean {
+  return text.endsWith('\n') || text.endsWith('\r');
+}
+
 function normalizeLineBreaks(text: string): string {
   // On Hermes, two string replacements are five times faster than one regular expression.
   return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;

@@ -5,8 +5,8 @@ import { annotateDiff } from '../../src/highlight/annotateDiff';
 import { runToCompletion } from '../../src/scheduling/slicedTask';
 
 async function annotateTexts(source, revised, options = {}) {
-  const { input, lines } = await createDiff(source, revised, options);
-  return runToCompletion(annotateDiff(input, lines));
+  const { input, lines, blocks } = await createDiff(source, revised, options);
+  return runToCompletion(annotateDiff(input, lines, blocks));
 }
 
 const BODY = ['one', 'two', 'three', 'four', 'five'];
@@ -76,8 +76,12 @@ describe('annotateDiff: ignored differences', () => {
   });
 
   it('reports nothing for lines that disagree with the input', async () => {
-    const { input, lines } = await createDiff('a\nb\nc', 'A\nB\nC', { caseMode: 'insensitive' });
-    const annotations = runToCompletion(annotateDiff({ ...input, sourceText: 'other' }, lines));
+    const { input, lines, blocks } = await createDiff('a\nb\nc', 'A\nB\nC', {
+      caseMode: 'insensitive',
+    });
+    const annotations = runToCompletion(
+      annotateDiff({ ...input, sourceText: 'other' }, lines, blocks),
+    );
     expect(annotations.ignoredSourceTextsByLineIndex.size).toBe(0);
   });
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listInvisibleCharacters } from '@lineproof/shared/highlight/listInvisibleCharacters';
+import { formatCodePoint } from '@lineproof/shared/text/characters';
 import type { LineLocation } from '@lineproof/shared/types/diff';
 
 import type { DiffAnalysis } from '../../hooks/diff/useDiffAnalysis';
@@ -98,7 +99,7 @@ function VersionCard({ version, onEditLine }: VersionCardProps): ReactNode {
           <AppText variant="small" color="mutedText" style={styles.characterName}>
             {t('diff.inspector.invisibleCharacter', {
               name: t(`characters.${nameKey}`),
-              codePoint: codePoint.toString(16).toUpperCase().padStart(4, '0'),
+              codePoint: formatCodePoint(codePoint),
               occurrenceCount: count,
             })}
           </AppText>

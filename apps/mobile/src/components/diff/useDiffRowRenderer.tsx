@@ -14,8 +14,7 @@ export function useDiffRowRenderer(viewer: DiffViewer): (rowIndex: number) => Re
   const { analysis, highlights, rowActions } = viewer;
   const { rows } = viewer.rowWindow;
   const { currentBlock } = viewer.changes;
-  const { matchesByLineIndex, matches, currentIndex } = viewer.find;
-  const currentMatch = matches?.[currentIndex];
+  const { matchesByLineIndex, currentMatch } = viewer.find;
   const digitCounts = useMemo(() => countLineNumberDigits(analysis.lines), [analysis.lines]);
 
   return useMemo(() => {

@@ -23,7 +23,7 @@ export function useDiffAnalysis(input: ComparisonInput, lines: DiffLine[]): Diff
     [lines, blocks, input],
   );
   const annotations = useSlicedTask(
-    useCallback(() => annotateDiff(input, lines), [input, lines]),
+    useCallback(() => annotateDiff(input, lines, blocks), [input, lines, blocks]),
   ).result;
   return useMemo(
     () => ({ lines, blocks, highlighter, annotations }),

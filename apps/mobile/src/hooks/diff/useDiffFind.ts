@@ -13,6 +13,7 @@ export interface DiffFind {
   matches: FindMatch[] | null;
   matchesByLineIndex: ReadonlyMap<number, FindMatch[]>;
   currentIndex: number;
+  currentMatch: FindMatch | undefined;
   open(): void;
   close(): void;
   setQuery(query: string): void;
@@ -56,6 +57,7 @@ export function useDiffFind(
     matches,
     matchesByLineIndex: useMemo(() => groupByLineIndex(matches ?? []), [matches]),
     currentIndex,
+    currentMatch,
     open: () => setSearch({ query: '', originLineIndex: firstVisibleLineIndex }),
     close: () => setSearch(null),
     setQuery: (newQuery) => setSearch({ query: newQuery, originLineIndex }),
